@@ -1,0 +1,56 @@
+/** Packages that ship only ES modules, or source that needs Babel. */
+const COMPILED = [
+  '@react-native[^/]*',
+  'react-native[^/]*',
+  '@react-navigation',
+  '@gorhom',
+  '@shopify',
+  '@op-engineering',
+  '@notifee',
+  'standard-navigation',
+  '@noble',
+  'jose',
+  'openid-client',
+  'oauth4webapi',
+  'oauth2-mock-server',
+  'is-plain-obj',
+  'cookie',
+  'content-disposition',
+  'uuid',
+  'fastify-type-provider-zod',
+];
+const transformIgnorePatterns = [`node_modules/(?!(.*/node_modules/)?(${COMPILED.join('|')})/)`];
+
+module.exports = {
+  globalSetup: '<rootDir>/test/support/buildCatalogues.ts',
+  testTimeout: 60_000,
+  maxWorkers: 2,
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/{src,server,scripts,test}/**/*.test.ts'],
+      transform: {
+        '\\.(ts|m?js)$': [
+          'babel-jest',
+          {
+            configFile: false,
+            presets: [
+              ['@babel/preset-env', {targets: {node: 'current'}}],
+              '@babel/preset-typescript',
+            ],
+          },
+        ],
+      },
+      transformIgnorePatterns,
+    },
+    {
+      displayName: 'phone',
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver.js',
+      setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+      testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
+      transformIgnorePatterns,
+    },
+  ],
+};
