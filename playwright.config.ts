@@ -1,0 +1,14 @@
+import {defineConfig} from '@playwright/test';
+import {LAUNCH, PHONE} from './test/support/browser';
+
+export default defineConfig({
+  testDir: 'e2e',
+  globalSetup: './test/support/buildCatalogues.ts',
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: !!process.env.CI,
+  timeout: 120_000,
+  expect: {timeout: 15_000},
+  reporter: 'list',
+  use: {...PHONE, launchOptions: LAUNCH, actionTimeout: 20_000, screenshot: 'only-on-failure'},
+});

@@ -1,0 +1,62 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {makeStyles, radius, space} from '../theme';
+import AppText from './AppText';
+import Icon, {type IconName} from './Icon';
+import Touchable from './Touchable';
+
+interface Props {
+  label: string;
+  spokenLabel?: string;
+  onPress: () => void;
+  /** Given, the chip is a toggle; left out, a button. */
+  selected?: boolean;
+  /** Overrides the look that `selected` gives. */
+  fill?: 'accent' | 'danger';
+  leading?: ReactNode;
+  trailingIcon?: IconName;
+}
+
+const Chip = ({label, spokenLabel, onPress, selected, fill, leading, trailingIcon}: Props) => {
+  const styles = useStyles();
+  const look = fill ?? (selected ? 'accent' : undefined);
+  const tone = look ? 'onFill' : 'text';
+  return (
+    <Touchable
+      label={spokenLabel ?? label}
+      role={selected === undefined ? 'button' : 'checkbox'}
+      aria-checked={selected}
+      onPress={() => onPress()}
+      style={styles.target}>
+      <View style={[styles.chip, look && styles[look]]}>
+        {leading}
+        <AppText variant="secondary" tone={tone} numberOfLines={1} style={styles.label}>
+          {label}
+        </AppText>
+        {trailingIcon && <Icon name={trailingIcon} size={16} tone={tone} />}
+      </View>
+    </Touchable>
+  );
+};
+
+const useStyles = makeStyles(colors => ({
+  target: {justifyContent: 'center', maxWidth: '100%'},
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    minHeight: 34,
+    paddingHorizontal: space.m,
+    paddingVertical: space.xs,
+    borderRadius: radius.round,
+    borderWidth: 1,
+    borderColor: colors.faint,
+    backgroundColor: colors.surface,
+  },
+  accent: {backgroundColor: colors.accentFill, borderColor: colors.accentFill},
+  danger: {backgroundColor: colors.dangerFill, borderColor: colors.dangerFill},
+  label: {flexShrink: 1},
+}));
+
+export default Chip;

@@ -1,0 +1,3 @@
+const CatalogueRows = () => null;
+
+export default CatalogueRows;

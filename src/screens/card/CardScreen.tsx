@@ -1,0 +1,3 @@
+const CardScreen = () => null;
+
+export default CardScreen;

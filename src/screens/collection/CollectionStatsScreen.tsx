@@ -1,0 +1,3 @@
+const CollectionStatsScreen = () => null;
+
+export default CollectionStatsScreen;

@@ -1,0 +1,3 @@
+const CollectionTabScreen = () => null;
+
+export default CollectionTabScreen;

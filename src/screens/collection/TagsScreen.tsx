@@ -1,0 +1,3 @@
+const TagsScreen = () => null;
+
+export default TagsScreen;

@@ -1,0 +1,3 @@
+const DeckAnalysisScreen = () => null;
+
+export default DeckAnalysisScreen;

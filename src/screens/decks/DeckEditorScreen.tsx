@@ -1,0 +1,3 @@
+const DeckEditorScreen = () => null;
+
+export default DeckEditorScreen;

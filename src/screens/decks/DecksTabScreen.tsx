@@ -1,0 +1,3 @@
+const DecksTabScreen = () => null;
+
+export default DecksTabScreen;

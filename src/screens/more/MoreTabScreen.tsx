@@ -1,0 +1,3 @@
+const MoreTabScreen = () => null;
+
+export default MoreTabScreen;

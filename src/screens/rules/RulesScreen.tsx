@@ -1,0 +1,3 @@
+const RulesScreen = () => null;
+
+export default RulesScreen;

@@ -1,0 +1,3 @@
+const SearchTabScreen = () => null;
+
+export default SearchTabScreen;

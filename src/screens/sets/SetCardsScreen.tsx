@@ -1,0 +1,3 @@
+const SetCardsScreen = () => null;
+
+export default SetCardsScreen;

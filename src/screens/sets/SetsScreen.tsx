@@ -1,0 +1,3 @@
+const SetsScreen = () => null;
+
+export default SetsScreen;

@@ -1,0 +1,3 @@
+const DiceScreen = () => null;
+
+export default DiceScreen;

@@ -1,0 +1,3 @@
+const LifeScreen = () => null;
+
+export default LifeScreen;

@@ -1,0 +1,3 @@
+const ManaPoolScreen = () => null;
+
+export default ManaPoolScreen;

@@ -1,0 +1,3 @@
+const RandomCardScreen = () => null;
+
+export default RandomCardScreen;

@@ -1,0 +1,3 @@
+const TimerScreen = () => null;
+
+export default TimerScreen;

@@ -1,0 +1,3 @@
+const ToolsTabScreen = () => null;
+
+export default ToolsTabScreen;

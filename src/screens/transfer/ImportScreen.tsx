@@ -1,0 +1,3 @@
+const ImportScreen = () => null;
+
+export default ImportScreen;

@@ -1,0 +1,3 @@
+const WishlistScreen = () => null;
+
+export default WishlistScreen;

@@ -1,0 +1,3 @@
+const WishlistsScreen = () => null;
+
+export default WishlistsScreen;

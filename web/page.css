@@ -1,0 +1,22 @@
+@font-face {
+  font-family: MaterialDesignIcons;
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: clip;
+  overscroll-behavior: none;
+}
+
+#root {
+  display: flex;
+}
+
+/* Focusing a field in a sheet that is still sliding would scroll the sheet's hidden frame. */
+#root div[style*='overflow: hidden'] {
+  overflow: clip !important;
+}
