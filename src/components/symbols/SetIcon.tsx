@@ -1,5 +1,37 @@
+import {memo} from 'react';
+import Svg, {Path} from 'react-native-svg';
+import outlines from '../../assets/generated/setOutlines';
 import type {Rarity} from '../../domain/card';
-import Icon from '../Icon';
+import {GLYPH_GRID} from '../../domain/symbolLooks';
+import {useColors} from '../../theme';
+
+const VIEW_BOX = `${-GLYPH_GRID / 2} ${-GLYPH_GRID / 2} ${GLYPH_GRID} ${GLYPH_GRID}`;
+
+/** Icons that the card data and the font name differently. */
+const GLYPH_NAMES = new Map([
+  ['ced', 'xcle'],
+  ['cei', 'xice'],
+  ['dci', 'parl'],
+  ['dd1', 'evg'],
+  ['default', 'pmtg1'],
+  ['mps', 'mp1'],
+  ['mtga', 'parl3'],
+  ['mtgo', 'pmodo'],
+  ['p02', 'po2'],
+  ['pdrc', 'pdgc'],
+  ['phuk', 'psalvat05'],
+  ['psal', 'psalvat05'],
+  ['psdg', 'psega'],
+  ['ren', 'xren'],
+  ['rin', 'xrin'],
+  ['star', 'pmei'],
+  ['td0', 'xmods'],
+  ['tle', 'tla'],
+  ['y26', 'y26-alchemy-2026'],
+]);
+
+/** For a set that is newer than the font: a hollow gem. */
+const PLAIN_GEM = 'M0-76L66-38V38L0 76L-66 38V-38zM0-40L-35-20V20L0 40L35 20V-20z';
 
 interface Props {
   /** A set's `icon` key. */
@@ -8,6 +40,14 @@ interface Props {
   size?: number;
 }
 
-const SetIcon = ({size = 18}: Props) => <Icon name="cards-outline" size={size} />;
+/** Decoration: the set's name stands beside it. */
+const SetIcon = ({icon, rarity = 'common', size = 18}: Props) => {
+  const outline = outlines[GLYPH_NAMES.get(icon) ?? icon];
+  return (
+    <Svg aria-hidden pointerEvents="none" width={size} height={size} viewBox={VIEW_BOX}>
+      <Path d={outline ?? PLAIN_GEM} fill={useColors().rarity[rarity]} />
+    </Svg>
+  );
+};
 
-export default SetIcon;
+export default memo(SetIcon);

@@ -1,0 +1,38 @@
+import {PixelRatio, Platform, StyleSheet, View} from 'react-native';
+import {lookOf} from '../../domain/symbolLooks';
+import GameSymbol from './GameSymbol';
+
+/** As far as `AppText` lets text grow. */
+const LARGEST_SCALE = 2;
+const SIDE_BEARING = 1;
+
+/** An inline view stands on the baseline. Sunk by this share, it is centred on the capitals. */
+const SINK = 0.14;
+
+interface Props {
+  symbol: string;
+  fontSize: number;
+}
+
+/** A symbol inside a `Text`, which grows with the reader's text size. */
+const InlineSymbol = ({symbol, fontSize}: Props) => {
+  const size = fontSize * Math.min(PixelRatio.getFontScale(), LARGEST_SCALE);
+  // Android itself multiplies the room that it leaves for an inline view by the text size.
+  const room = Platform.OS === 'android' ? fontSize : size;
+  const box = {
+    width: room * (lookOf(symbol)?.aspect ?? 1) + 2 * SIDE_BEARING,
+    height: room,
+    transform: [{translateY: size * SINK}],
+  };
+  return (
+    <View style={box}>
+      <View style={styles.drawing}>
+        <GameSymbol symbol={symbol} size={size} />
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({drawing: {position: 'absolute', top: 0, left: SIDE_BEARING}});
+
+export default InlineSymbol;
