@@ -25,7 +25,7 @@ const CostSymbols = ({cost, size = 17}: Props) =>
       style={[styles.cost, {maxWidth: SYMBOLS_IN_A_LINE * (size + GAP)}]}>
       {cost.split(FACE_SEPARATOR).map((faceCost, face) => (
         <Fragment key={face}>
-          {face > 0 && <AppText variant="caption">//</AppText>}
+          {face > 0 && <AppText variant="caption">{FACE_SEPARATOR.trim()}</AppText>}
           {symbolsOf(faceCost).map((symbol, index) => (
             <GameSymbol key={index} symbol={symbol} size={size} />
           ))}
