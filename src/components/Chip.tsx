@@ -14,10 +14,20 @@ interface Props {
   /** Overrides the look that `selected` gives. */
   fill?: 'accent' | 'danger';
   leading?: ReactNode;
+  trailing?: ReactNode;
   trailingIcon?: IconName;
 }
 
-const Chip = ({label, spokenLabel, onPress, selected, fill, leading, trailingIcon}: Props) => {
+const Chip = ({
+  label,
+  spokenLabel,
+  onPress,
+  selected,
+  fill,
+  leading,
+  trailing,
+  trailingIcon,
+}: Props) => {
   const styles = useStyles();
   const look = fill ?? (selected ? 'accent' : undefined);
   const tone = look ? 'onFill' : 'text';
@@ -33,6 +43,7 @@ const Chip = ({label, spokenLabel, onPress, selected, fill, leading, trailingIco
         <AppText variant="secondary" tone={tone} numberOfLines={1} style={styles.label}>
           {label}
         </AppText>
+        {trailing}
         {trailingIcon && <Icon name={trailingIcon} size={16} tone={tone} />}
       </View>
     </Touchable>

@@ -13,8 +13,8 @@ interface Props {
   schema: z.ZodType<string>;
   /** A rejection is shown under the field, and the dialog stays. */
   onSave: (name: string) => Promise<unknown>;
-  /** The dialog opens when it mounts. Unmount it here, once it has faded. */
-  onClosed: (saved: boolean) => void;
+  /** The dialog opens when it mounts. Unmount it here, once it has faded. Null if cancelled. */
+  onClosed: (savedName: string | null) => void;
   /** More fields, under the name. */
   children?: ReactNode;
 }
@@ -32,7 +32,7 @@ const NameDialog = ({
   const [name, setName] = useState(initialName);
   const [stage, setStage] = useState<'open' | 'saving' | 'closing'>('open');
   const [failure, setFailure] = useState<string | null>(null);
-  const saved = useRef(false);
+  const saved = useRef<string | null>(null);
   const problem = problemWith(schema, name);
   const canSave = problem === null && stage === 'open';
 
@@ -43,7 +43,7 @@ const NameDialog = ({
     setStage('saving');
     try {
       await onSave(name.trim());
-      saved.current = true;
+      saved.current = name.trim();
       setStage('closing');
     } catch (error) {
       setFailure(messageOf(error));

@@ -40,7 +40,7 @@ export interface Wishlist extends WishlistOverview {
   lines: WishlistLine[];
 }
 
-interface WantedCopies {
+export interface WantedCopies {
   cardId: string;
   quantity: number;
   foil: boolean;

@@ -33,8 +33,7 @@ export default [
   'CREATE INDEX deck_lines_by_deck ON deck_lines (deck_id)',
   `CREATE TABLE wishlists (
      id TEXT PRIMARY KEY NOT NULL,
-     name TEXT NOT NULL,
-     share_id TEXT, ${SYNC_COLUMNS})`,
+     name TEXT NOT NULL, ${SYNC_COLUMNS})`,
   `CREATE TABLE wishlist_lines (
      id TEXT PRIMARY KEY NOT NULL,
      wishlist_id TEXT NOT NULL,
@@ -48,9 +47,4 @@ export default [
      foil_price_cents INTEGER,
      as_of TEXT NOT NULL,
      fetched_at INTEGER NOT NULL) WITHOUT ROWID`,
-  `CREATE TABLE dice_rolls (
-     id INTEGER PRIMARY KEY,
-     die TEXT NOT NULL,
-     result INTEGER NOT NULL,
-     rolled_at INTEGER NOT NULL)`,
 ];
