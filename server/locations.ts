@@ -1,11 +1,72 @@
+import fs from 'node:fs';
+import os from 'node:os';
 import path from 'node:path';
 
-export const PROJECT_ROOT = path.resolve(__dirname, '..');
+const PACKAGE_NAME = 'card-companion';
+
+// Compiled code lies deeper than its source, and its folder may have a nameless package.json.
+const findRoot = (folder: string): string => {
+  const manifest = path.join(folder, 'package.json');
+  if (fs.existsSync(manifest) && JSON.parse(fs.readFileSync(manifest, 'utf8')).name) {
+    return folder;
+  }
+  if (folder === path.dirname(folder)) {
+    throw new Error(`There is no package.json above ${__dirname}.`);
+  }
+  return findRoot(path.dirname(folder));
+};
+
+export const PROJECT_ROOT = findRoot(__dirname);
 
 export const WEB_ROOT = path.join(PROJECT_ROOT, 'dist', 'web');
 
-/** Holds the catalogue, rulings, media and the API's own database. */
-export const dataFolder = (): string =>
-  path.resolve(process.env.DATA_DIR ?? path.join(PROJECT_ROOT, 'data'));
+const isInstalled = (root: string): boolean => root.split(path.sep).includes('node_modules');
+
+const userDataFolder = (env: NodeJS.ProcessEnv): string => {
+  switch (process.platform) {
+    case 'win32':
+      return env.LOCALAPPDATA || path.join(os.homedir(), 'AppData', 'Local');
+    case 'darwin':
+      return path.join(os.homedir(), 'Library', 'Application Support');
+    default:
+      return env.XDG_DATA_HOME || path.join(os.homedir(), '.local', 'share');
+  }
+};
+
+/**
+ * Holds the catalogue, rulings, media and the API's own database. An installed package keeps it
+ * outside itself, where an upgrade cannot delete it.
+ */
+export const dataFolder = (
+  env: NodeJS.ProcessEnv = process.env,
+  root: string = PROJECT_ROOT,
+): string =>
+  path.resolve(
+    env.DATA_DIR ||
+      (isInstalled(root) ? path.join(userDataFolder(env), PACKAGE_NAME) : path.join(root, 'data')),
+  );
+
+/** The folder of bulk card files. `CARD_DATA_DIR` is returned even when it is missing. */
+export const cardDataFolder = (
+  env: NodeJS.ProcessEnv = process.env,
+  root: string = PROJECT_ROOT,
+): string | undefined => {
+  if (env.CARD_DATA_DIR) {
+    return path.resolve(env.CARD_DATA_DIR);
+  }
+  const places = isInstalled(root)
+    ? [path.resolve('card-data')]
+    : [path.join(root, 'card-data'), path.join(root, '..', 'shared', 'card-data')];
+  return places.find(place => fs.existsSync(place));
+};
 
 export const catalogueFileIn = (folder: string): string => path.join(folder, 'catalogue.sqlite');
+
+/** Named after the hash of its contents, so that it is never sent for another catalogue. */
+export const packedCatalogueIn = (folder: string, sha256: string): string =>
+  path.join(folder, `catalogue-${sha256.slice(0, 16)}.gz`);
+
+/** What the API serves about cards and the catalogue leaves out: rulings, prices, image sources. */
+export const liveDataFileIn = (folder: string): string => path.join(folder, 'live-data.sqlite');
+
+export const mediaFolderIn = (folder: string): string => path.join(folder, 'media');

@@ -15,6 +15,18 @@ program
   .action(async () => (await import('./serve')).serve({withApp: false}));
 
 program
+  .command('catalogue')
+  .description('build the card catalogue; a running server picks it up')
+  .option('--cards <file>', 'the bulk card file, in place of the one in the card data folder')
+  .option('--sets <file>', 'the list of sets')
+  .option('--rulings <file>', 'the bulk rulings file')
+  .option('--rules <file>', 'the Comprehensive Rules as plain text')
+  .addOption(
+    new Option('--sample', 'use the invented sample cards').conflicts(['cards', 'sets', 'rulings', 'rules']),
+  )
+  .action(async options => (await import('../catalogue/build')).buildCatalogue(options));
+
+program
   .command('search')
   .description('answer one query a line from standard input')
   .action(async () => (await import('./search')).runSearch());
