@@ -47,7 +47,10 @@ const newestIn = (folder: string, pattern: RegExp): string | undefined =>
     .readdirSync(folder)
     .filter(name => pattern.test(name))
     .map(name => path.join(folder, name))
-    .map(file => ({file, age: `${dateInName(file) ?? savedAt(file).slice(0, 10)} ${savedAt(file)}`}))
+    .map(file => ({
+      file,
+      age: `${dateInName(file) ?? savedAt(file).slice(0, 10)} ${savedAt(file)}`,
+    }))
     .sort((a, b) => b.age.localeCompare(a.age))[0]?.file;
 
 const existing = (file: string): string | undefined => (fs.existsSync(file) ? file : undefined);
@@ -110,7 +113,9 @@ const feedSets: Feed = async (file, onRecord) => {
 const readPriceDate = async ({cards, meta}: Inputs): Promise<string> =>
   meta
     ? naming(meta, async () => {
-        const parsed = z.object({asOf: z.iso.date()}).safeParse(JSON.parse(await wholeTextOf(meta)));
+        const parsed = z
+          .object({asOf: z.iso.date()})
+          .safeParse(JSON.parse(await wholeTextOf(meta)));
         if (!parsed.success) {
           throw new Error('expected {"asOf": "YYYY-MM-DD"}');
         }

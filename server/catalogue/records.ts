@@ -79,7 +79,7 @@ const cutObjects: Cutter = text => {
   const records: string[] = [];
   let start = 0;
   let depth = 0;
-  for (let at = 0; at < text.length; ) {
+  for (let at = 0; at < text.length;) {
     STRUCTURE.lastIndex = at;
     STRUCTURE.test(text);
     const next = STRUCTURE.lastIndex;

@@ -32,7 +32,12 @@ const numberedSections = (lines: string[]): RuleSection[] => {
     const number = chapter ?? section ?? rule;
     if (number && !sections.has(number)) {
       const named = !rule || (/\d$/.test(rule) && isName(text));
-      current = {number, parent: parentOf(number), title: named ? text : '', body: named ? '' : text};
+      current = {
+        number,
+        parent: parentOf(number),
+        title: named ? text : '',
+        body: named ? '' : text,
+      };
       sections.set(number, current);
     } else if (current) {
       current.body += current.body ? `\n${line}` : line;

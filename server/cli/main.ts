@@ -22,7 +22,12 @@ program
   .option('--rulings <file>', 'the bulk rulings file')
   .option('--rules <file>', 'the Comprehensive Rules as plain text')
   .addOption(
-    new Option('--sample', 'use the invented sample cards').conflicts(['cards', 'sets', 'rulings', 'rules']),
+    new Option('--sample', 'use the invented sample cards').conflicts([
+      'cards',
+      'sets',
+      'rulings',
+      'rules',
+    ]),
   )
   .action(async options => (await import('../catalogue/build')).buildCatalogue(options));
 
