@@ -1,0 +1,35 @@
+import {JOIN_QUOTE, PRICE_DATE, printingIs, unitCents} from '../catalogue/fragments';
+import type {Sql} from '../connection';
+
+/** Differs whenever the catalogue's row numbers or prices may. */
+const CATALOGUE_BUILD =
+  "(SELECT version || ' ' || updated_at || ' ' || prices_as_of FROM cat.meta)";
+
+/**
+ * Brings the catalogue's columns of `holdings` up to date; call it before reading them. A card
+ * that the catalogue lacks is left with nulls. Each step is safe to interrupt.
+ */
+export const refreshHoldings = async (sql: Sql): Promise<void> => {
+  const {replaced, stale} = (await sql.first<{replaced: number; stale: number}>(
+    `SELECT catalogue <> ${CATALOGUE_BUILD} AS replaced,
+            EXISTS (SELECT 1 FROM holdings WHERE stale = 1) AS stale
+     FROM holdings_source`,
+  ))!;
+  if (replaced) {
+    await sql.run('UPDATE holdings SET stale = 1');
+    await sql.run(`UPDATE holdings_source SET catalogue = ${CATALOGUE_BUILD}`);
+  }
+  if (replaced || stale) {
+    await sql.run(
+      `UPDATE holdings SET stale = 0,
+         (unit_cents, price_date, card_key, printing_key, oracle_id, set_code, set_position,
+          rarity, mana_value, colors, type_line, legality) = (
+           SELECT ${unitCents('holdings.foil')}, ${PRICE_DATE}, c.card_key, p.printing_key,
+                  c.oracle_id, p.set_code, p.set_position, p.rarity, c.mana_value, c.colors,
+                  c.type_line, c.legality
+           FROM cat.printings p JOIN cat.cards c ON c.card_key = p.card_key ${JOIN_QUOTE}
+           WHERE ${printingIs('holdings.card_id')})
+       WHERE stale = 1`,
+    );
+  }
+};
