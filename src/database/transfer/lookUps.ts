@@ -1,0 +1,98 @@
+import type {CardSummary} from '../../domain/card';
+import type {Candidate} from '../../domain/lists/matching';
+import type {HeldCopies} from '../../domain/lists/review';
+import type {KnownSet} from '../../domain/lists/setFinder';
+import {joinCard, PRINTINGS_OF_CARD, summaryColumns} from '../catalogue/fragments';
+import {NAME_KINDS} from '../catalogue/schema';
+import type {Sql} from '../connection';
+
+export const readKnownSets = (sql: Sql): Promise<KnownSet[]> =>
+  sql.all<KnownSet>(
+    `SELECT code, name, set_type AS setType, parent_code AS parentCode,
+            lower(arena_code) AS arenaCode, lower(mtgo_code) AS mtgoCode
+     FROM cat.sets`,
+  );
+
+/** One summary per id, in order. A card that the catalogue lacks has an empty `setCode`. */
+export const readCardsById = (sql: Sql, ids: readonly string[]): Promise<CardSummary[]> =>
+  sql.all<CardSummary>(
+    `SELECT ${summaryColumns('wanted.value')}
+     FROM json_each(?) wanted ${joinCard('wanted.value')} ORDER BY wanted.key`,
+    [JSON.stringify(ids)],
+  );
+
+/** A folded name, set codes as ",dom,tdom," with the likeliest first, and a collector number. */
+export type NameQuestion = [nameKey: string, sets: string, collectorNumber: string];
+
+interface CandidateRow extends CardSummary {
+  place: number;
+  nameKind: number;
+  kind: Candidate['kind'];
+  isPlayable: number;
+  hasNumber: number;
+  printingsInSets: number;
+  printingCount: number;
+}
+
+const NAMED_BY = Object.fromEntries(
+  Object.entries(NAME_KINDS).map(([namedBy, kind]) => [kind, namedBy as Candidate['namedBy']]),
+);
+
+// Arena gives a rebalanced card the number of its paper original.
+const HAS_NUMBER = `lower(p.collector_number) IN (w.number, 'a-' || w.number)`;
+const SET_RANK = `instr(w.sets, ',' || p.set_code || ',')`;
+
+// With min(), SQLite takes a group's other columns from the row that holds the minimum: the printing
+// with the number, else the first in the likeliest set, which is its regular version.
+const CANDIDATES = `
+  WITH wanted AS MATERIALIZED (
+    SELECT key AS place, value ->> 0 AS name_key, value ->> 1 AS sets, value ->> 2 AS number
+    FROM json_each(?)),
+  closest AS (
+    SELECT w.place, n.kind, count(p.printing_key) AS in_sets, ${HAS_NUMBER} AS has_number,
+           coalesce(p.printing_key, c.default_printing) AS printing_key,
+           min(iif(${HAS_NUMBER}, 0, 1e9) + ${SET_RANK} * 1e6 + p.set_position)
+    FROM wanted w
+    CROSS JOIN cat.card_names n ON n.name_key = w.name_key
+    CROSS JOIN cat.cards c ON c.card_key = n.card_key
+    LEFT JOIN cat.printings p ON ${PRINTINGS_OF_CARD} AND ${SET_RANK} > 0
+    GROUP BY w.place, n.kind, n.card_key)
+  SELECT ${summaryColumns()}, closest.place, closest.kind AS nameKind,
+         CASE WHEN c.layout = 'art_series' THEN 'art'
+              WHEN c.is_extra OR s.set_type = 'token' THEN 'token' ELSE 'any' END AS kind,
+         c.legality GLOB '*[LRB]*' AS isPlayable, closest.has_number AS hasNumber,
+         closest.in_sets AS printingsInSets, c.printing_count AS printingCount
+  FROM closest
+  CROSS JOIN cat.printings p ON p.printing_key = closest.printing_key
+  CROSS JOIN cat.cards c ON c.card_key = p.card_key
+  LEFT JOIN cat.sets s ON s.code = p.set_code`;
+
+/** For each question, every card that bears the name. One statement answers them all. */
+export const readCandidates = async (
+  sql: Sql,
+  questions: readonly NameQuestion[],
+): Promise<Candidate[][]> => {
+  const answers = questions.map((): Candidate[] => []);
+  for (const row of await sql.all<CandidateRow>(CANDIDATES, [JSON.stringify(questions)])) {
+    answers[row.place]!.push({
+      card: row,
+      namedBy: NAMED_BY[row.nameKind]!,
+      kind: row.kind,
+      isPlayable: row.isPlayable === 1,
+      hasNumber: row.hasNumber === 1,
+      printingsInSets: row.printingsInSets,
+      printingCount: row.printingCount,
+    });
+  }
+  return answers;
+};
+
+export const readHeldCopies = async (sql: Sql): Promise<HeldCopies> => {
+  // The keys are those of `entryKey`.
+  const held = await sql.first<{json: string}>(
+    `SELECT json_group_object(key, copies) AS json
+     FROM (SELECT card_id || ':' || condition || ':' || foil AS key, sum(quantity) AS copies
+           FROM entries WHERE deleted = 0 GROUP BY card_id, condition, foil)`,
+  );
+  return JSON.parse(held!.json);
+};
