@@ -37,15 +37,18 @@ interface Props {
   /** A set's `icon` key. */
   icon: string;
   rarity?: Rarity;
+  /** In place of the rarity's colour. */
+  color?: string;
   size?: number;
 }
 
 /** Decoration: the set's name stands beside it. */
-const SetIcon = ({icon, rarity = 'common', size = 18}: Props) => {
+const SetIcon = ({icon, rarity = 'common', color, size = 18}: Props) => {
+  const colors = useColors();
   const outline = outlines[GLYPH_NAMES.get(icon) ?? icon];
   return (
     <Svg aria-hidden pointerEvents="none" width={size} height={size} viewBox={VIEW_BOX}>
-      <Path d={outline ?? PLAIN_GEM} fill={useColors().rarity[rarity]} />
+      <Path d={outline ?? PLAIN_GEM} fill={color ?? colors.rarity[rarity]} />
     </Svg>
   );
 };

@@ -1,0 +1,45 @@
+import {useDeferredValue, useRef} from 'react';
+import type {ScrollView} from 'react-native';
+import type {CardDetail} from '../../domain/cardDetail';
+import ScrollPage from '../ScrollPage';
+import CardPicture from './CardPicture';
+import CardTitle from './CardTitle';
+import LegalityPanel from './LegalityPanel';
+import PricesPanel from './PricesPanel';
+import PrintingsPanel from './PrintingsPanel';
+import RulesTextPanel from './RulesTextPanel';
+import RulingsPanel from './RulingsPanel';
+
+interface Props {
+  card: CardDetail;
+  onPick: (cardId: string) => void;
+}
+
+const CardPage = ({card, onPick}: Props) => {
+  const page = useRef<ScrollView>(null);
+  // What lies below the first screenful is drawn just after it, and does not hold it up.
+  const isPainted = useDeferredValue(true, false);
+
+  const handlePick = (cardId: string): void => {
+    onPick(cardId);
+    page.current?.scrollTo({y: 0});
+  };
+
+  return (
+    <ScrollPage {...{ref: page}} testID="card-page">
+      <CardPicture key={card.id} card={card} />
+      <CardTitle card={card} />
+      <RulesTextPanel card={card} />
+      <PricesPanel card={card} />
+      {isPainted && (
+        <>
+          <LegalityPanel standings={card.standings} />
+          <PrintingsPanel card={card} onPick={handlePick} />
+          <RulingsPanel card={card} />
+        </>
+      )}
+    </ScrollPage>
+  );
+};
+
+export default CardPage;
