@@ -1,18 +1,21 @@
-import type {LegalityStatus} from '../legality';
+import {z} from 'zod';
+import {LEGALITY_STATUSES, type LegalityStatus} from '../legality';
 
 export type SetMode = 'exact' | 'atLeast' | 'exclude' | 'anyOf' | 'within';
 
-export type SetField =
-  | 'identity'
-  | 'color'
-  | 'type'
-  | 'keyword'
-  | 'format'
-  | 'set'
-  | 'rarity'
-  | 'artist'
-  | 'tag'
-  | 'cost';
+export const SET_FIELDS = [
+  'identity',
+  'color',
+  'type',
+  'keyword',
+  'format',
+  'set',
+  'rarity',
+  'artist',
+  'tag',
+  'cost',
+] as const;
+export type SetField = (typeof SET_FIELDS)[number];
 
 export interface SetFilter {
   field: SetField;
@@ -22,8 +25,20 @@ export interface SetFilter {
   status?: LegalityStatus;
 }
 
-export type NumberField = 'power' | 'toughness' | 'manaValue' | 'price';
-export type NumberOperator = '=' | '>=' | '<=';
+/** The modes that a field offers, in the order of the filter sheet. */
+export const modesOf = (field: SetField): SetMode[] => [
+  'exact',
+  'atLeast',
+  'exclude',
+  ...(field === 'cost' ? [] : (['anyOf'] as const)),
+  ...(field === 'identity' || field === 'color' ? (['within'] as const) : []),
+];
+
+export const NUMBER_FIELDS = ['power', 'toughness', 'manaValue', 'price'] as const;
+export type NumberField = (typeof NUMBER_FIELDS)[number];
+
+export const NUMBER_OPERATORS = ['=', '>=', '<='] as const;
+export type NumberOperator = (typeof NUMBER_OPERATORS)[number];
 
 export interface NumberFilter {
   field: NumberField;
@@ -38,9 +53,20 @@ export interface OwnedFilter {
   value: boolean;
 }
 
+/** A word or phrase of the rules text, which the name cannot stand in for: the typed `o:`. */
+export interface RulesFilter {
+  field: 'rules';
+  value: string;
+  exclude?: boolean;
+}
+
 export type Filter = SetFilter | NumberFilter | OwnedFilter;
 
-export type SortKey = 'relevance' | 'name' | 'manaValue' | 'price' | 'newest';
+/** What a typed term can ask for. */
+export type TermFilter = Filter | RulesFilter;
+
+export const SORT_KEYS = ['relevance', 'name', 'manaValue', 'price', 'newest'] as const;
+export type SortKey = (typeof SORT_KEYS)[number];
 
 /** A whole search as one serialisable value. All of its parts must hold. */
 export interface SearchQuery {
@@ -51,3 +77,30 @@ export interface SearchQuery {
   sort?: SortKey;
   descending?: boolean;
 }
+
+const filterSchema = z.discriminatedUnion('field', [
+  z.strictObject({field: z.literal('owned'), value: z.boolean()}),
+  z.strictObject({
+    field: z.enum(NUMBER_FIELDS),
+    op: z.enum(NUMBER_OPERATORS),
+    value: z.union([z.number(), z.literal('*')], 'Expected a number or "*"'),
+    exclude: z.boolean().optional(),
+  }),
+  ...SET_FIELDS.map(field =>
+    z.strictObject({
+      field: z.literal(field),
+      mode: z.enum(modesOf(field)),
+      values: z.array(z.string()).default([]),
+      status: z.enum(LEGALITY_STATUSES).optional(),
+    }),
+  ),
+]);
+
+/** Strict, because a misspelt key that was ignored would give a wrong result without a word. */
+export const searchQuerySchema = z.strictObject({
+  text: z.string().optional(),
+  filters: z.array(filterSchema).optional(),
+  extras: z.boolean().optional(),
+  sort: z.enum(SORT_KEYS).optional(),
+  descending: z.boolean().optional(),
+}) satisfies z.ZodType<SearchQuery>;

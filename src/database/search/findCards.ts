@@ -1,0 +1,114 @@
+import type {CardSummary} from '../../domain/card';
+import {NO_VALUE} from '../../domain/search/indexLayout';
+import type {KeySet} from '../../domain/search/keySet';
+import {unless, withTerm} from '../../domain/search/match';
+import {LAST_RANK, type Page, pageByRank, pageOfTiers} from '../../domain/search/ordering';
+import type {SearchQuery} from '../../domain/search/query';
+import {JOIN_QUOTE, summaryColumns} from '../catalogue/fragments';
+import type {Database, Sql} from '../connection';
+import {type Matches, matchCards, readQuery} from './matching';
+import {openIndex, type SearchIndex, SHOWN_CENTS} from './openIndex';
+import {narrowPrintings} from './printings';
+import {cardsNamed} from './text';
+
+/** A card that a search found, as the printing that its row shows. */
+export interface SearchHit extends CardSummary {
+  /** The normal price, else the foil one. */
+  priceCents: number | null;
+  /** Of all faces, one ability a line. */
+  rulesText: string;
+}
+
+export interface SearchPage {
+  /** Of all results, not of this page. */
+  count: number;
+  rows: SearchHit[];
+}
+
+interface Results extends Matches {
+  index: SearchIndex;
+  text: string;
+  shownPrinting(card: number): number;
+}
+
+const search = async (sql: Sql, query: SearchQuery): Promise<Results> => {
+  const index = await openIndex(sql);
+  const {text, filters} = await readQuery(sql, query);
+  const {match, showable} = await narrowPrintings(index, filters);
+  const visible = query.extras ? [] : [unless(true, withTerm('extra', 1))];
+  const {newestPrinting} = index.columns;
+  return {
+    ...(await matchCards(index, text, filters, [match, ...visible])),
+    index,
+    text,
+    shownPrinting: showable
+      ? card => showable.firstFrom(newestPrinting[card]!)
+      : card => newestPrinting[card]!,
+  };
+};
+
+const tiersByRelevance = async ({index, text, cards, byName}: Results): Promise<KeySet[]> => {
+  if (text === '' || cards.isEmpty()) {
+    return [cards];
+  }
+  const rest = cards.copy();
+  const tiers = [...(await cardsNamed(index, text)), byName].map(tier => {
+    rest.drop(tier.keep(rest));
+    return tier;
+  });
+  return [...tiers, rest];
+};
+
+/** The keys of a page of results. Card keys run from A to Z, which settles every tie. */
+const pageOf = async (
+  results: Results,
+  count: number,
+  {sort = 'relevance', descending = false}: SearchQuery,
+  page: Page,
+): Promise<number[]> => {
+  const {index, cards, shownPrinting} = results;
+  if (sort === 'relevance' || sort === 'name') {
+    const tiers = sort === 'name' ? [cards] : await tiersByRelevance(results);
+    const end = count - page.offset;
+    const limit = Math.min(page.limit, end);
+    return descending
+      ? pageOfTiers(tiers, {offset: end - limit, limit}).reverse()
+      : pageOfTiers(tiers, page);
+  }
+  const column =
+    sort === 'price'
+      ? await index.currentCents()
+      : index.columns[sort === 'newest' ? 'releaseDay' : sort];
+  const highestFirst = descending !== (sort === 'newest');
+  const rankOf = (card: number): number => {
+    const value = column[sort === 'manaValue' ? card : shownPrinting(card)]!;
+    return value === NO_VALUE ? LAST_RANK : highestFirst ? LAST_RANK - 1 - value : value;
+  };
+  return pageByRank(cards.keys(), rankOf, page);
+};
+
+// CROSS JOIN keeps the rows in the order of the list.
+const READ_ROWS = `
+  SELECT ${summaryColumns()}, ${SHOWN_CENTS} AS priceCents,
+         coalesce(c.oracle_text,
+                  (SELECT group_concat(value ->> 'oracleText', char(10)) FROM json_each(c.faces)),
+                  '') AS rulesText
+  FROM json_each(?) shown
+  CROSS JOIN cat.printings p ON p.printing_key = shown.value
+  CROSS JOIN cat.cards c ON c.card_key = p.card_key
+  LEFT JOIN cat.sets s ON s.code = p.set_code ${JOIN_QUOTE}`;
+
+/** How many cards meet the query, and one page of them. Typed terms in its text count as filters. */
+export const findCards = (db: Database, query: SearchQuery, page: Page): Promise<SearchPage> =>
+  db.read(async sql => {
+    const results = await search(sql, query);
+    const count = results.cards.count();
+    if (page.offset >= count || page.limit <= 0) {
+      return {count, rows: []};
+    }
+    const printings = (await pageOf(results, count, query, page)).map(results.shownPrinting);
+    return {count, rows: await sql.all<SearchHit>(READ_ROWS, [JSON.stringify(printings)])};
+  });
+
+export const countCards = (db: Database, query: SearchQuery): Promise<number> =>
+  db.read(async sql => (await search(sql, query)).cards.count());

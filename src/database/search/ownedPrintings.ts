@@ -1,0 +1,82 @@
+import {termsOf} from '../../domain/search/filterMatches';
+import {KeySet} from '../../domain/search/keySet';
+import {type Match, unless, withTerm} from '../../domain/search/match';
+import type {TermFilter, SearchQuery, SetFilter} from '../../domain/search/query';
+import type {Sql, SqlValue} from '../connection';
+import {evaluate} from './lookups';
+import {matchCards, readQuery} from './matching';
+import {openIndex, type SearchIndex} from './openIndex';
+import {isPrice, pricedAs, PRINTING_FIELDS} from './printings';
+
+export interface SqlCondition {
+  where: string;
+  params: SqlValue[];
+}
+
+// As a BLOB, since `substr` would walk a text from its start for every row.
+const isAmong = (key: string, keys: KeySet): SqlCondition => ({
+  where: `(unicode(substr(CAST(? AS BLOB), ${key} / 4 + 1, 1)) >> (${key} % 4)) & 1`,
+  params: [keys.toLetters()],
+});
+
+const isOnPrinting = (filter: TermFilter): boolean =>
+  isPrice(filter) || filter.field in PRINTING_FIELDS;
+
+/** A printing has one set, one artist and one rarity, so "exact" and "at least" are the same. */
+const printingMatch = (filter: SetFilter): Match => {
+  const field = PRINTING_FIELDS[filter.field as keyof typeof PRINTING_FIELDS];
+  const chosen = termsOf(filter).map(term => withTerm(field, term));
+  return filter.mode === 'exclude'
+    ? {none: chosen}
+    : filter.mode === 'anyOf'
+      ? {any: chosen}
+      : {all: chosen};
+};
+
+const matchPrintings = async (
+  index: SearchIndex,
+  filters: readonly TermFilter[],
+): Promise<KeySet> => {
+  const matches: Match[] = [];
+  for (const filter of filters) {
+    matches.push(
+      isPrice(filter)
+        ? unless(filter.exclude, {
+            keys: await pricedAs(index, KeySet.full(index.lastPrinting), filter),
+          })
+        : printingMatch(filter as SetFilter),
+    );
+  }
+  return (await evaluate(index.sql, index.lastPrinting, [{all: matches}]))[0];
+};
+
+/**
+ * A query as a condition on printing `p` and its card `c`. Extras are included, and set, artist,
+ * rarity and price are that printing's own. It holds for this catalogue only, so use it within the
+ * same `read` or `write`. A query that asks for nothing also keeps rows whose card is unknown.
+ */
+export const ownedPrintingCondition = async (
+  sql: Sql,
+  query: SearchQuery,
+): Promise<SqlCondition> => {
+  const {text, filters} = await readQuery(sql, query);
+  if (text === '' && filters.length === 0) {
+    return {where: '1', params: []};
+  }
+  const index = await openIndex(sql);
+  const {cards} = await matchCards(
+    index,
+    text,
+    filters.filter(filter => !isOnPrinting(filter)),
+  );
+  const parts = [isAmong('c.card_key', cards)];
+  if (filters.some(isOnPrinting)) {
+    parts.push(
+      isAmong('p.printing_key', await matchPrintings(index, filters.filter(isOnPrinting))),
+    );
+  }
+  return {
+    where: `(${parts.map(part => part.where).join(' AND ')})`,
+    params: parts.flatMap(part => part.params),
+  };
+};

@@ -1,0 +1,41 @@
+import {nameKey} from '../../domain/folding';
+import type {KeySet} from '../../domain/search/keySet';
+import {type Match, withPrefix, withTerm} from '../../domain/search/match';
+import {INSIDE_NAME_LENGTH, type Phrase} from '../../domain/search/words';
+import {NAME_KINDS} from '../catalogue/schema';
+import {keysIn, PAST_ANY_ENDING} from './lookups';
+import type {SearchIndex} from './openIndex';
+
+export const wordInName = (word: string): Match =>
+  word.length < INSIDE_NAME_LENGTH
+    ? withTerm('nameInitials', word)
+    : withPrefix('nameInside', word);
+
+export const wordInRules = (word: string): Match => withPrefix('rulesWord', word);
+
+export const cardsWithPhrase = async (
+  {sql, lastCard}: SearchIndex,
+  place: 'name' | 'rules',
+  phrase: Phrase,
+): Promise<KeySet> => {
+  const table = `search_${place}_phrases`;
+  // Words hold no quotation marks, so nothing in them can leave the FTS5 string.
+  const row = await sql.first<{cards: string}>(
+    `SELECT json_group_array(rowid) AS cards FROM cat.${table} WHERE ${table} MATCH ?`,
+    [`"${phrase.join(' ')}" *`],
+  );
+  return keysIn(row!.cards, lastCard);
+};
+
+/** Best first: the cards of that very name, those with such a face or printed name, and those that start so. */
+export const cardsNamed = async ({sql, lastCard}: SearchIndex, text: string): Promise<KeySet[]> => {
+  const key = nameKey(text);
+  const cards = 'SELECT json_group_array(card_key) FROM cat.card_names';
+  const row = await sql.first<{whole: string; other: string; starting: string}>(
+    `SELECT (${cards} WHERE name_key = ? AND kind = ${NAME_KINDS.whole}) AS whole,
+            (${cards} WHERE name_key = ?) AS other,
+            (${cards} WHERE name_key BETWEEN ? AND ? || ${PAST_ANY_ENDING}) AS starting`,
+    [key, key, key, key],
+  );
+  return [row!.whole, row!.other, row!.starting].map(json => keysIn(json, lastCard));
+};

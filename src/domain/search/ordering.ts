@@ -1,0 +1,69 @@
+import type {KeySet} from './keySet';
+
+export interface Page {
+  offset: number;
+  limit: number;
+}
+
+/** A page of several sets read one after another, each in key order. */
+export const pageOfTiers = (tiers: readonly KeySet[], {offset, limit}: Page): number[] => {
+  let keys: number[] = [];
+  let skip = offset;
+  for (const tier of tiers) {
+    keys = keys.concat(tier.keys(skip, limit - keys.length));
+    skip = skip > 0 ? Math.max(0, skip - tier.count()) : 0;
+  }
+  return keys;
+};
+
+/** Moves the `rank` lowest of `numbers`, from `start` on, before the others: Hoare's selection. */
+const splitAt = (numbers: Float64Array, start: number, rank: number): void => {
+  let low = start;
+  let high = numbers.length - 1;
+  while (low < high && rank > start && rank <= high) {
+    const pivot = numbers[(low + high) >>> 1]!;
+    let left = low;
+    let right = high;
+    while (left <= right) {
+      while (numbers[left]! < pivot) {
+        left++;
+      }
+      while (numbers[right]! > pivot) {
+        right--;
+      }
+      if (left <= right) {
+        const held = numbers[left]!;
+        numbers[left++] = numbers[right]!;
+        numbers[right--] = held;
+      }
+    }
+    if (rank <= right) {
+      high = right;
+    } else if (rank >= left) {
+      low = left;
+    } else {
+      return;
+    }
+  }
+};
+
+const KEY_SPAN = 2 ** 22;
+
+/** Ranks run from 0 to this, so that a rank and a key fit in one exact number. */
+export const LAST_RANK = 2 ** 31 - 1;
+
+/** A page of the keys by rank, then by key. Only the page is sorted, however deep it lies. */
+export const pageByRank = (
+  keys: readonly number[],
+  rankOf: (key: number) => number,
+  {offset, limit}: Page,
+): number[] => {
+  const ranked = new Float64Array(keys.length);
+  for (let at = 0, end = keys.length; at < end; at++) {
+    const key = keys[at]!;
+    ranked[at] = rankOf(key) * KEY_SPAN + key;
+  }
+  splitAt(ranked, 0, offset);
+  splitAt(ranked, offset, offset + limit);
+  return Array.from(ranked.subarray(offset, offset + limit).sort(), number => number % KEY_SPAN);
+};
