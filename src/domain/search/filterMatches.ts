@@ -44,6 +44,9 @@ export const rarityMatch = (filter: SetFilter, has: (rarity: string) => Match): 
 const typeMatch = (filter: SetFilter): Match => {
   const types = termsOf(filter);
   const has = (type: string): Match => withTerm('type', type);
+  if (filter.mode === 'anyOf') {
+    return {any: types.map(has)};
+  }
   return {
     all: distinct(types.map(typeGroupOf)).map(group =>
       amongMany(filter.mode, types.filter(type => typeGroupOf(type) === group).map(has), group),
