@@ -4,9 +4,7 @@ import type {
   NumberFilter,
   NumberOperator,
   OwnedFilter,
-  SetField,
   SetFilter,
-  SetMode,
 } from './search/query';
 
 /** A number filter while its value is being typed. */
@@ -34,14 +32,6 @@ const isNumberField = (field: FilterField): field is NumberField => field in FIR
 
 export const takesStar = (field: NumberField): boolean =>
   field === 'power' || field === 'toughness';
-
-export const modesOf = (field: SetField): SetMode[] => [
-  'exact',
-  'atLeast',
-  'exclude',
-  ...(field === 'cost' ? [] : (['anyOf'] as const)),
-  ...(field === 'identity' || field === 'color' ? (['within'] as const) : []),
-];
 
 /** A field with nothing chosen, in the mode that people expect of it. */
 export const blankDraft = (field: FilterField): Draft => {

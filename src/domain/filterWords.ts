@@ -117,15 +117,17 @@ const SENTENCES: Record<Exclude<SetField, 'format'>, Sentences> = {
   },
 };
 
+const excludedStatus = (filter: SetFilter): string =>
+  filter.status === 'not_legal'
+    ? 'Legal, restricted or banned in'
+    : `Not ${statusOf(filter).toLowerCase()} in`;
+
 const formatSentences = (filter: SetFilter): Sentences => {
   const status = statusOf(filter);
   return {
     exact: `${status} in &, and nowhere else`,
     atLeast: `${status} in &, maybe elsewhere too`,
-    exclude:
-      filter.status === 'not_legal'
-        ? 'Legal, restricted or banned in &'
-        : `Not ${status.toLowerCase()} in |`,
+    exclude: `${excludedStatus(filter)} ${filter.status === 'not_legal' ? '&' : '|'}`,
     anyOf: `${status} in |`,
   };
 };
@@ -193,25 +195,22 @@ export const OPERATOR_SIGNS: Record<NumberOperator, string> = {'=': '=', '>=': '
 
 const SHORT_NAMES = {...FIELD_NAMES, identity: 'Identity', cost: 'Cost', keyword: 'Keyword'};
 
+/** Whether a filter's values are mana symbols. */
+export const isDrawn = ({field}: SetFilter): boolean =>
+  field === 'cost' || field === 'identity' || field === 'color';
+
 /** The start of a set filter's short name, which its values follow: "Identity at least". */
 export const filterLead = (filter: SetFilter): string => {
-  const name = filter.field === 'format' ? `${statusOf(filter)} in` : SHORT_NAMES[filter.field];
-  const isPlain =
-    filter.values.length === 1 &&
-    (filter.mode === 'atLeast' || filter.mode === 'anyOf') &&
-    !isDrawn(filter);
-  if (filter.field === 'format' && filter.mode === 'exclude') {
-    return `${name} none of`;
+  const {field, mode, values} = filter;
+  const isPlain = values.length === 1 && (mode === 'atLeast' || mode === 'anyOf');
+  if (field !== 'format') {
+    return SHORT_NAMES[field] + (isPlain && !isDrawn(filter) ? ':' : ` ${MODE_LINKS[mode]}`);
   }
-  if (isPlain) {
-    return filter.field === 'format' ? name : `${name}:`;
+  if (mode === 'exclude') {
+    return excludedStatus(filter);
   }
-  return `${name} ${MODE_LINKS[filter.mode]}`;
+  return `${statusOf(filter)} in${isPlain ? '' : ` ${MODE_LINKS[mode]}`}`;
 };
-
-/** Whether a filter's values are mana symbols. */
-export const isDrawn = (filter: SetFilter): boolean =>
-  filter.field === 'cost' || filter.field === 'identity' || filter.field === 'color';
 
 /** A filter in a few words that name its field, for a chip: "Type not Human", "Power ≥ 4". */
 export const filterLabel = (filter: Filter): string => {

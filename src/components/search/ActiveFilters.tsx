@@ -1,9 +1,21 @@
 import type {ReactNode} from 'react';
-import {filterLabel} from '../../domain/filterWords';
+import {filterLabel, filterLead, isDrawn} from '../../domain/filterWords';
 import type {Filter} from '../../domain/search/query';
 import Button from '../Button';
 import Chip from '../Chip';
 import ChipGroup from '../ChipGroup';
+import GameSymbol from '../symbols/GameSymbol';
+
+const isExclusion = (filter: Filter): boolean =>
+  'mode' in filter ? filter.mode === 'exclude' : 'exclude' in filter && !!filter.exclude;
+
+const faceOf = (filter: Filter): {label: string; trailing?: ReactNode} =>
+  'mode' in filter && isDrawn(filter)
+    ? {
+        label: filterLead(filter),
+        trailing: filter.values.map((symbol, index) => <GameSymbol key={index} symbol={symbol} />),
+      }
+    : {label: filterLabel(filter)};
 
 interface Props {
   filters: readonly Filter[];
@@ -19,7 +31,7 @@ const ActiveFilters = ({filters, onChange, children}: Props) =>
       {filters.map((filter, index) => (
         <Chip
           key={index}
-          label={filterLabel(filter)}
+          {...faceOf(filter)}
           spokenLabel={`Remove ${filterLabel(filter)}`}
           fill={isExclusion(filter) ? 'danger' : 'accent'}
           trailingIcon="close"
@@ -37,8 +49,5 @@ const ActiveFilters = ({filters, onChange, children}: Props) =>
       )}
     </ChipGroup>
   );
-
-const isExclusion = (filter: Filter): boolean =>
-  'mode' in filter ? filter.mode === 'exclude' : 'op' in filter && !!filter.exclude;
 
 export default ActiveFilters;

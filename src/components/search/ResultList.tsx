@@ -1,0 +1,63 @@
+import type {FlashListRef, ListRenderItem} from '@shopify/flash-list';
+import {memo, useCallback, useLayoutEffect, useRef, type ReactNode} from 'react';
+import {Platform} from 'react-native';
+import type {SearchHit} from '../../database/search';
+import type {FoundCards} from '../../hooks/useCardSearch';
+import CardStack from '../CardStack';
+import ResultRow from './ResultRow';
+
+// The browser would take the jump to the top for a drag, and end the typing.
+const DISMISS = Platform.OS === 'web' ? 'none' : 'on-drag';
+
+// By position, so that each keystroke refills the rows on screen in place.
+const keyOf = (_: SearchHit, index: number): string => String(index);
+
+export interface RowHandlers {
+  onPress: (card: SearchHit) => void;
+  onLongPress?: (card: SearchHit) => void;
+  /** A control at the end of each row. */
+  renderAction?: (card: SearchHit) => ReactNode;
+}
+
+interface Props extends RowHandlers {
+  found: FoundCards;
+  onEndNear: () => void;
+}
+
+const ResultList = ({found, onEndNear, onPress, onLongPress, renderAction}: Props) => {
+  const list = useRef<FlashListRef<SearchHit>>(null);
+  const text = found.query.text ?? '';
+  const search = JSON.stringify(found.query);
+
+  useLayoutEffect(() => {
+    list.current?.scrollToOffset({offset: 0, animated: false});
+  }, [search]);
+
+  const renderItem: ListRenderItem<SearchHit> = useCallback(
+    ({item}) => (
+      <ResultRow
+        card={item}
+        text={text}
+        onPress={onPress}
+        onLongPress={onLongPress}
+        action={renderAction?.(item)}
+      />
+    ),
+    [text, onPress, onLongPress, renderAction],
+  );
+
+  return (
+    <CardStack
+      ref={list}
+      testID="results"
+      data={found.rows}
+      renderItem={renderItem}
+      keyExtractor={keyOf}
+      onEndReached={onEndNear}
+      onEndReachedThreshold={4}
+      keyboardDismissMode={DISMISS}
+    />
+  );
+};
+
+export default memo(ResultList);
