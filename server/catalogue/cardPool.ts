@@ -118,7 +118,7 @@ const flavorTextOf = (card: BulkCard): string | null => {
 const imageOf = (part: BulkFace | undefined): string | null =>
   part?.image_uris?.large || part?.image_uris?.normal || null;
 
-const TWO_SIDED = ['transform', 'modal_dfc', 'double_faced_token', 'art_series', REVERSIBLE];
+export const TWO_SIDED_LAYOUTS = ['transform', 'modal_dfc', 'double_faced_token', 'art_series', REVERSIBLE];
 
 const printingOf = (card: BulkCard): Printing => {
   const [front, back] = sidesOf(card);
@@ -134,7 +134,7 @@ const printingOf = (card: BulkCard): Printing => {
       (bits, [finish, bit]) => (card.finishes?.includes(finish) ? bits | bit : bits),
       0,
     ),
-    hasBack: imageOf(back) !== null || (!imageOf(card) && TWO_SIDED.includes(card.layout)),
+    hasBack: imageOf(back) !== null || (!imageOf(card) && TWO_SIDED_LAYOUTS.includes(card.layout)),
     priceCents: centsOf(card.prices?.usd),
     foilPriceCents: centsOf(card.prices?.usd_foil) ?? centsOf(card.prices?.usd_etched),
     printedName: printedNameOf(card),

@@ -1,6 +1,4 @@
-import {createHash} from 'node:crypto';
-import fs from 'node:fs';
-import {pipeline} from 'node:stream/promises';
+import {promisify} from 'node:util';
 import zlib from 'node:zlib';
 import Sqlite from 'better-sqlite3';
 import {
@@ -8,43 +6,13 @@ import {
   CATALOGUE_SCHEMA,
   CATALOGUE_TABLES,
 } from '../../src/database/catalogue/schema';
-import type {CardData} from './inputs';
+import type {BuildRecord, BuiltFacts} from './facts';
+import type {CardData} from './cardData';
 import {fillTables} from './tables';
 
-export interface BuiltFacts {
-  version: string;
-  schema: number;
-  updatedAt: string;
-  sample: boolean;
-}
-
-export const factsOf = (file: string): BuiltFacts => {
-  const sqlite = new Sqlite(file, {readonly: true, fileMustExist: true});
-  try {
-    const row = sqlite
-      .prepare<[], BuiltFacts>('SELECT version, schema, updated_at AS updatedAt, sample FROM meta')
-      .get()!;
-    return {...row, sample: Boolean(row.sample)};
-  } finally {
-    sqlite.close();
-  }
-};
-
-export const sha256Of = async (bytes: AsyncIterable<Buffer>): Promise<string> => {
-  const hash = createHash('sha256');
-  for await (const chunk of bytes) {
-    hash.update(chunk);
-  }
-  return hash.digest('hex');
-};
-
-export const pack = (file: string, packed: string): Promise<void> =>
-  pipeline(
-    // Large pieces let the work go on in zlib's thread while the main one is busy.
-    fs.createReadStream(file, {highWaterMark: 4 * 1024 * 1024}),
-    zlib.createGzip({chunkSize: 4 * 1024 * 1024}),
-    fs.createWriteStream(packed),
-  );
+/** In one piece, so that zlib's thread finishes it even while the main thread is busy. */
+export const packed = (bytes: Buffer): Promise<Buffer> =>
+  promisify(zlib.gzip)(bytes, {chunkSize: Math.max(bytes.length, zlib.constants.Z_MIN_CHUNK)});
 
 // A draft that fails is thrown away, so it needs no journal.
 const writeDraft = (file: string, write: (sqlite: Sqlite.Database) => void): void => {
@@ -91,7 +59,12 @@ export const writeCatalogue = (
   });
 
 const LIVE_DATA_TABLES = `
-  CREATE TABLE meta (prices_as_of TEXT NOT NULL);
+  CREATE TABLE meta (
+    prices_as_of TEXT NOT NULL,
+    fingerprint TEXT NOT NULL,
+    catalogue_sha256 TEXT NOT NULL,
+    next_release TEXT
+  );
   CREATE TABLE printings (
     id TEXT NOT NULL,
     oracle_id TEXT NOT NULL,
@@ -103,10 +76,10 @@ const LIVE_DATA_TABLES = `
   CREATE TABLE rulings (oracle_id TEXT NOT NULL, published_at TEXT NOT NULL, comment TEXT NOT NULL);
 `;
 
-export const writeLiveData = (file: string, {pool, rulings, pricesAsOf}: CardData): void =>
+export const writeLiveData = (file: string, {pool, rulings, pricesAsOf}: CardData, record: BuildRecord): void =>
   writeDraft(file, sqlite => {
     sqlite.exec(`BEGIN; ${LIVE_DATA_TABLES}`);
-    sqlite.prepare('INSERT INTO meta VALUES (?)').run(pricesAsOf);
+    sqlite.prepare('INSERT INTO meta VALUES (?, ?, ?, ?)').run(pricesAsOf, record.fingerprint, record.catalogueSha256, record.nextRelease);
     const addPrinting = sqlite.prepare('INSERT INTO printings VALUES (?, ?, ?, ?, ?, ?)');
     for (const {oracleId, printings} of pool.cards.values()) {
       for (const {id, priceCents, foilPriceCents, frontImage, backImage} of printings) {

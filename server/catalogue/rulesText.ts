@@ -15,7 +15,7 @@ export interface Rules {
 const NUMBERED = /^(?:(\d)\.|(\d{3})\.|(\d{3}\.\d+[a-z]{0,2})\.?)\s+(\S.*)$/;
 
 /** Keyword actions and abilities are numbered rules that hold only a name. */
-const isName = (text: string): boolean => text.length <= 60 && !/[.:”)]$/.test(text);
+const isName = (text: string): boolean => text.length <= 60 && !/[.:”]\)?$/.test(text);
 
 const parentOf = (number: string): string | null =>
   number.length === 1

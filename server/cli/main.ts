@@ -29,7 +29,7 @@ program
       'rules',
     ]),
   )
-  .action(async options => (await import('../catalogue/build')).buildCatalogue(options));
+  .action(async options => (await import('../catalogue/refresh')).refreshCatalogue(options));
 
 program
   .command('search')

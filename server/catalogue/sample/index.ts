@@ -1,35 +1,39 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import {TWO_SIDED_LAYOUTS} from '../cardPool';
+import {SAMPLE_RULINGS} from './cards';
+import {drawCard} from './pictures';
+import {SAMPLE_SETS, samplePrintings} from './printings';
+import {SAMPLE_RULES} from './rules';
 
-const CARDS = [
-  ['Lightning Kite', '{1}{R}', 2, 'Creature — Elemental Bird', 'Flying, haste', 'R'],
-  ['Lightning Tithe', '{R}', 1, 'Instant', 'Lightning Tithe deals 3 damage to any target.', 'R'],
-  ['Forest', '', 0, 'Basic Land — Forest', '({T}: Add {G}.)', 'G'],
-] as const;
+const PRICE_DATE = '2026-01-15';
 
-/** Writes the sample cards in the published formats, and returns their folder. */
-export const writeSampleFiles = (folder: string): string => {
-  fs.mkdirSync(folder, {recursive: true});
-  const cards = CARDS.map(([name, cost, cmc, type, text, color], at) => ({
-    id: `0000000${at}-0000-4000-8000-000000000000`,
-    oracle_id: `0000000${at}-0000-4000-8000-000000000001`,
-    name,
-    layout: 'normal',
-    cmc,
-    mana_cost: cost,
-    type_line: type,
-    oracle_text: text,
-    colors: cost ? [color] : [],
-    color_identity: [color],
-    legalities: {modern: 'legal'},
-    set: 'zth',
-    set_name: 'Thunderhead',
-    set_type: 'expansion',
-    released_at: '2024-02-09',
-    collector_number: String(at + 1),
-    rarity: 'common',
-    prices: {usd: '1.25', usd_foil: '3.50'},
-  }));
-  fs.writeFileSync(path.join(folder, 'cards.json'), JSON.stringify(cards));
-  return folder;
+const jsonLines = (records: object[]): string =>
+  records.map(record => `${JSON.stringify(record)}\n`).join('');
+
+/** Writes the sample cards as a card data folder, in the published formats. */
+export const writeSampleFiles = (folder: string): void => {
+  const write = (name: string, contents: string | Buffer): void =>
+    fs.writeFileSync(path.join(folder, name), contents);
+  const cards = samplePrintings();
+  const rulings = Object.entries(SAMPLE_RULINGS).flatMap(([name, comments]) =>
+    comments.map((comment, at) => ({
+      oracle_id: cards.find(card => card.name === name)!.oracle_id,
+      published_at: `2025-0${at + 2}-07`,
+      comment,
+    })),
+  );
+  fs.mkdirSync(path.join(folder, 'images'), {recursive: true});
+  write('cards.jsonl', jsonLines(cards));
+  write('rulings.jsonl', jsonLines(rulings));
+  write('sets.json', JSON.stringify({data: SAMPLE_SETS}));
+  write('rules.txt', SAMPLE_RULES);
+  write('meta.json', JSON.stringify({asOf: PRICE_DATE}));
+  for (const card of cards) {
+    const [front = card, back] = card.card_faces ?? [];
+    write(`images/${card.id}_front.jpg`, drawCard(card, front));
+    if (back && TWO_SIDED_LAYOUTS.includes(card.layout)) {
+      write(`images/${card.id}_back.jpg`, drawCard(card, back));
+    }
+  }
 };
