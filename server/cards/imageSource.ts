@@ -16,8 +16,15 @@ export const listedOrigins = (setting: string = ''): Set<string> =>
       .filter(Boolean)
       .map(entry => {
         const url = URL.parse(entry.includes('://') ? entry : `https://${entry}`);
-        if (!url || !/^https?:$/.test(url.protocol) || url.pathname !== '/' || entry.includes('*')) {
-          throw new Error(`IMAGE_HOSTS has "${entry}", which is not a host such as images.example.com.`);
+        if (
+          !url ||
+          !/^https?:$/.test(url.protocol) ||
+          url.pathname !== '/' ||
+          entry.includes('*')
+        ) {
+          throw new Error(
+            `IMAGE_HOSTS has "${entry}", which is not a host such as images.example.com.`,
+          );
         }
         return url.origin;
       }),
@@ -26,7 +33,7 @@ export const listedOrigins = (setting: string = ''): Set<string> =>
 const readImage = async (response: Response): Promise<Buffer> => {
   const chunks: Uint8Array[] = [];
   let size = 0;
-  for await (const chunk of response.body ?? []) {
+  for await (const chunk of (response.body ?? []) as AsyncIterable<Uint8Array>) {
     size += chunk.length;
     if (size > IMAGE_SIZE_LIMIT) {
       throw new Error('the picture is over 5 MB');

@@ -47,14 +47,21 @@ const priceQuery = z.object({
     .string()
     .describe(`Printing ids separated by commas, at most ${PRICE_BATCH_LIMIT}`)
     .transform(ids => ids.toLowerCase().split(',').filter(Boolean))
-    .refine(ids => ids.length <= PRICE_BATCH_LIMIT, `Ask for at most ${PRICE_BATCH_LIMIT} prices at a time.`),
+    .refine(
+      ids => ids.length <= PRICE_BATCH_LIMIT,
+      `Ask for at most ${PRICE_BATCH_LIMIT} prices at a time.`,
+    ),
 });
 
 export const cardRoutes: FastifyPluginAsyncZod<CardRouteOptions> = async (app, {dataDir, env}) => {
   const catalogueFile = catalogueFileIn(dataDir);
   const liveDataFile = liveDataFileIn(dataDir);
   const version = watched(catalogueFile, () => versionOf(catalogueFile));
-  const live = watched(liveDataFile, () => openLiveData(liveDataFile), data => data.close());
+  const live = watched(
+    liveDataFile,
+    () => openLiveData(liveDataFile),
+    data => data.close(),
+  );
   const imageNamed = openMedia({
     folder: mediaFolderIn(dataDir),
     origins: listedOrigins(env.IMAGE_HOSTS),
@@ -64,7 +71,13 @@ export const cardRoutes: FastifyPluginAsyncZod<CardRouteOptions> = async (app, {
 
   app.get(
     '/catalogue/version',
-    {schema: {tags, summary: 'Describe the current catalogue', response: {200: catalogueVersionSchema}}},
+    {
+      schema: {
+        tags,
+        summary: 'Describe the current catalogue',
+        response: {200: catalogueVersionSchema},
+      },
+    },
     async (_, reply) => reply.header('cache-control', 'no-cache').send(version.current()),
   );
 

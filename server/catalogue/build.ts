@@ -62,7 +62,7 @@ export const build = async (plan: BuildPlan): Promise<void> => {
 
     report.step('Writing rulings, prices and the download');
     const bytes = fs.readFileSync(file);
-const sha256 = sha256Of(bytes);
+    const sha256 = sha256Of(bytes);
     const packing = packed(bytes);
     writeLiveData(liveDataFileIn(draft), data, {
       fingerprint,

@@ -118,7 +118,13 @@ const flavorTextOf = (card: BulkCard): string | null => {
 const imageOf = (part: BulkFace | undefined): string | null =>
   part?.image_uris?.large || part?.image_uris?.normal || null;
 
-export const TWO_SIDED_LAYOUTS = ['transform', 'modal_dfc', 'double_faced_token', 'art_series', REVERSIBLE];
+export const TWO_SIDED_LAYOUTS = [
+  'transform',
+  'modal_dfc',
+  'double_faced_token',
+  'art_series',
+  REVERSIBLE,
+];
 
 const printingOf = (card: BulkCard): Printing => {
   const [front, back] = sidesOf(card);

@@ -8,6 +8,7 @@ import {
 } from '../../src/database/catalogue/schema';
 import type {BuildRecord, BuiltFacts} from './facts';
 import type {CardData} from './cardData';
+import {buildSearchIndex} from './searchIndex';
 import {fillTables} from './tables';
 
 /** In one piece, so that zlib's thread finishes it even while the main thread is busy. */
@@ -55,6 +56,7 @@ export const writeCatalogue = (
         pool.printingCount,
       );
     sqlite.exec(CATALOGUE_INDEXES);
+    buildSearchIndex(sqlite);
     sqlite.exec('ANALYZE; VACUUM');
   });
 
@@ -76,10 +78,16 @@ const LIVE_DATA_TABLES = `
   CREATE TABLE rulings (oracle_id TEXT NOT NULL, published_at TEXT NOT NULL, comment TEXT NOT NULL);
 `;
 
-export const writeLiveData = (file: string, {pool, rulings, pricesAsOf}: CardData, record: BuildRecord): void =>
+export const writeLiveData = (
+  file: string,
+  {pool, rulings, pricesAsOf}: CardData,
+  record: BuildRecord,
+): void =>
   writeDraft(file, sqlite => {
     sqlite.exec(`BEGIN; ${LIVE_DATA_TABLES}`);
-    sqlite.prepare('INSERT INTO meta VALUES (?, ?, ?, ?)').run(pricesAsOf, record.fingerprint, record.catalogueSha256, record.nextRelease);
+    sqlite
+      .prepare('INSERT INTO meta VALUES (?, ?, ?, ?)')
+      .run(pricesAsOf, record.fingerprint, record.catalogueSha256, record.nextRelease);
     const addPrinting = sqlite.prepare('INSERT INTO printings VALUES (?, ?, ?, ?, ?, ?)');
     for (const {oracleId, printings} of pool.cards.values()) {
       for (const {id, priceCents, foilPriceCents, frontImage, backImage} of printings) {

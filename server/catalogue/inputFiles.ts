@@ -65,4 +65,3 @@ export const findInputs = (folder: string | undefined, named: NamedFiles = {}): 
     images: folder && existing(path.join(folder, 'images')),
   };
 };
-

@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 import {Command, Option} from 'commander';
 import {messageOf} from '../../src/domain/errors';
 

@@ -8,7 +8,11 @@ const FONT = `
   Y0304780403 Z6151494543 03e4149413e 100427f4000 26251494946 32241494936 40f08087f08 52745454539
   63e49494930 70101710d03 83649494936 9064949493e .0040000000 ,00c0000000 :0024000000 '0003000000
   +08083e0808 -0008080800 /4020100804 (00003e4100 )00413e0000 *0014081400`;
-const GLYPHS = new Map(FONT.trim().split(/\s+/).map(entry => [entry[0], Buffer.from(entry.slice(1), 'hex')]));
+const GLYPHS = new Map(
+  FONT.trim()
+    .split(/\s+/)
+    .map(entry => [entry[0], Buffer.from(entry.slice(1), 'hex')]),
+);
 export const GLYPH_WIDTH = 6;
 
 const chunk = (type: string, data: Buffer): Buffer => {

@@ -2,7 +2,10 @@ import {COLORS, type Color} from '../../../src/domain/card';
 
 // Cards that come once per colour or pair of colours, in the line format of cards.ts.
 
-const THEMES: Record<Color, [place: string, folk: string, land: string, ability: string, effect: string]> = {
+const THEMES: Record<
+  Color,
+  [place: string, folk: string, land: string, ability: string, effect: string]
+> = {
   W: ['Dawnfield', 'Human', 'Plains', 'Vigilance', 'you gain 3 life'],
   U: ['Tidewater', 'Merfolk', 'Island', 'Flying', 'draw a card'],
   B: ['Gravemoor', 'Zombie', 'Swamp', 'Deathtouch', 'each opponent loses 2 life'],

@@ -28,7 +28,13 @@ const colorsIn = (text: string): Color[] =>
   COLORS.filter(color => symbolsIn(text).some(s => s.replace(/^H/, '').split('/').includes(color)));
 
 const valueOfSymbol = (symbol: string): number =>
-  /^\d/.test(symbol) ? parseInt(symbol, 10) : /^[XYZ]$/.test(symbol) ? 0 : /^H./.test(symbol) ? 0.5 : 1;
+  /^\d/.test(symbol)
+    ? parseInt(symbol, 10)
+    : /^[XYZ]$/.test(symbol)
+      ? 0
+      : /^H./.test(symbol)
+        ? 0.5
+        : 1;
 
 const statsOf = (typeLine: string, stats: string | undefined): Partial<BulkFace> => {
   const [first, second] = stats?.split('/') ?? [];
@@ -38,7 +44,14 @@ const statsOf = (typeLine: string, stats: string | undefined): Partial<BulkFace>
   return typeLine.startsWith('Battle') ? {defense: first} : {loyalty: first};
 };
 
-const faceOf = ([name = '', cost = '', typeLine = '', text = '', stats, flavor]: string[]): BulkFace => ({
+const faceOf = ([
+  name = '',
+  cost = '',
+  typeLine = '',
+  text = '',
+  stats,
+  flavor,
+]: string[]): BulkFace => ({
   name,
   mana_cost: cost,
   type_line: typeLine,

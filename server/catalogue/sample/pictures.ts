@@ -37,7 +37,8 @@ const drawLandscape = (canvas: Canvas, [, sky, far, near]: string[], seed: numbe
   }
   [far!, near!].forEach((color, layer) => {
     for (let x = 0; x < INNER; x++) {
-      const wave = Math.sin(x / (23 + layer * 14) + seed * (layer + 1)) * 16 + Math.sin(x / 9 + seed) * 4;
+      const wave =
+        Math.sin(x / (23 + layer * 14) + seed * (layer + 1)) * 16 + Math.sin(x / 9 + seed) * 4;
       const top = Math.round(118 + layer * 32 + wave);
       canvas.box(LEFT + x, top, 1, 184 - top, color);
     }
@@ -51,17 +52,25 @@ export const drawCard = (card: BulkCard, face: BulkFace): Buffer => {
   const canvas = new Canvas(244, 340, 2);
   const band = (y: number, height: number, lines: string[]): void => {
     canvas.box(LEFT, y, INNER, height, PAPER);
-    lines.forEach((line, at) => canvas.write(LEFT + 4, y + 6 + at * 11, line.slice(0, COLUMNS), INK));
+    lines.forEach((line, at) =>
+      canvas.write(LEFT + 4, y + 6 + at * 11, line.slice(0, COLUMNS), INK),
+    );
   };
   canvas.box(0, 0, 244, 340, INK);
   canvas.box(10, 10, 224, 306, scheme[0]);
   const cost = plain(face.mana_cost);
   const room = COLUMNS - cost.length;
-  band(16, 19, [plain(face.name).slice(0, room - 1).padEnd(room) + cost]);
+  band(16, 19, [
+    plain(face.name)
+      .slice(0, room - 1)
+      .padEnd(room) + cost,
+  ]);
   drawLandscape(canvas, scheme, parseInt(card.id.slice(0, 4), 16) + face.name.length);
   band(187, 19, [plain(face.type_line)]);
   band(209, 101, wrapped(plain(face.oracle_text)).slice(0, 7));
-  const stats = face.power ? `${face.power}/${face.toughness}` : (face.loyalty ?? face.defense ?? '');
+  const stats = face.power
+    ? `${face.power}/${face.toughness}`
+    : (face.loyalty ?? face.defense ?? '');
   canvas.write(LEFT + INNER - 4 - stats.length * GLYPH_WIDTH, 298, stats, INK);
   canvas.write(LEFT, 323, plain(`${card.set} ${card.collector_number} - sample card`), PAPER);
   return canvas.png();

@@ -10,7 +10,8 @@ const ACTIONS = {
 const ABILITIES = {
   Deathtouch: 'Any damage that this deals to a creature is enough to destroy it.',
   Defender: 'This creature stays at home: it never attacks.',
-  'Double strike': 'This creature deals its combat damage twice, once early and once with the rest.',
+  'Double strike':
+    'This creature deals its combat damage twice, once early and once with the rest.',
   Enchant: 'This Aura goes only on the kind of thing that it names.',
   Equip: 'Pay the cost on your own turn to move this Equipment onto one of your creatures.',
   'First strike': 'This creature deals its combat damage before ordinary creatures do.',
