@@ -33,9 +33,11 @@ export const listedOrigins = (setting: string = ''): Set<string> =>
 const readImage = async (response: Response): Promise<Buffer> => {
   const chunks: Uint8Array[] = [];
   let size = 0;
-  for await (const chunk of (response.body ?? []) as AsyncIterable<Uint8Array>) {
+  const reader = response.body?.getReader();
+  for (let chunk; (chunk = (await reader?.read())?.value);) {
     size += chunk.length;
     if (size > IMAGE_SIZE_LIMIT) {
+      await reader?.cancel();
       throw new Error('the picture is over 5 MB');
     }
     chunks.push(chunk);
