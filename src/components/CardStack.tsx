@@ -1,5 +1,5 @@
 import {FlashList, type FlashListProps, type FlashListRef} from '@shopify/flash-list';
-import type {Ref} from 'react';
+import {useEffect, useImperativeHandle, useRef, type Ref} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../theme';
 import {usePagePadding} from './pagePadding';
@@ -11,21 +11,33 @@ interface Props<Item> extends FlashListProps<Item> {
   ref?: Ref<FlashListRef<Item>>;
   /** Room under the last row, for a floating button. */
   clearance?: number;
+  /** When this changes, the list returns to its top. */
+  scrollKey?: string;
 }
 
 const Gap = () => <View style={styles.gap} />;
 
 /** A virtualised page of cards, with the page's gutter and the gap between them. */
-const CardStack = <Item,>({clearance, ...list}: Props<Item>) => (
-  <FlashList
-    contentContainerStyle={usePagePadding(clearance)}
-    ItemSeparatorComponent={Gap}
-    maintainVisibleContentPosition={STAY_PUT}
-    keyboardShouldPersistTaps="handled"
-    keyboardDismissMode="on-drag"
-    {...list}
-  />
-);
+const CardStack = <Item,>({ref, clearance, scrollKey, ...rest}: Props<Item>) => {
+  const list = useRef<FlashListRef<Item>>(null);
+  useImperativeHandle(ref, () => list.current!);
+  useEffect(() => {
+    if (scrollKey !== undefined) {
+      list.current?.scrollToTop({animated: false});
+    }
+  }, [scrollKey]);
+  return (
+    <FlashList
+      ref={list}
+      contentContainerStyle={usePagePadding(clearance)}
+      ItemSeparatorComponent={Gap}
+      maintainVisibleContentPosition={STAY_PUT}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      {...rest}
+    />
+  );
+};
 
 const styles = StyleSheet.create({gap: {height: space.s}});
 

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {ScrollView, useWindowDimensions, View} from 'react-native';
+import {KeyboardAvoidingView, ScrollView, useWindowDimensions, View} from 'react-native';
 import Modal from 'react-native-modal';
 import {makeStyles, radius, space} from '../theme';
 import AppText from './AppText';
@@ -37,22 +37,25 @@ const Dialog = ({visible, title, onCancel, onHidden, holdsInput, actions, childr
       animationOutTiming={FADE_MS}
       backdropTransitionInTiming={FADE_MS}
       backdropTransitionOutTiming={1}
-      backdropOpacity={0.5}
-      avoidKeyboard>
-      <View style={styles.card}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          <AppText variant="title" role="heading">
-            {title}
-          </AppText>
-          {children}
-          <View style={styles.actions}>{actions}</View>
-        </ScrollView>
-      </View>
+      backdropOpacity={0.5}>
+      {/* The modal's own avoidKeyboard does nothing on Android. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.room}>
+        <View style={styles.card}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <AppText variant="title" role="heading">
+              {title}
+            </AppText>
+            {children}
+            <View style={styles.actions}>{actions}</View>
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
     </Modal>
   );
 };
 
 const useStyles = makeStyles(colors => ({
+  room: {flex: 1, justifyContent: 'center', pointerEvents: 'box-none'},
   card: {
     alignSelf: 'center',
     width: '100%',

@@ -1,9 +1,9 @@
-import type {UseQueryResult} from '@tanstack/react-query';
+import type {QueryObserverBaseResult} from '@tanstack/react-query';
 import type {ReactNode} from 'react';
 import Failure from './Failure';
 
 interface Props<Data> {
-  query: UseQueryResult<Data>;
+  query: Pick<QueryObserverBaseResult<Data>, 'data' | 'error'> & {refetch: () => unknown};
   children: (data: Data) => ReactNode;
 }
 

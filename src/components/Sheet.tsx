@@ -87,6 +87,7 @@ const Sheet = ({control, title, onClosed, size = 'fit', flush, footer, children}
       topInset={top}
       animationConfigs={SLIDE}
       keyboardBlurBehavior="restore"
+      android_keyboardInputMode="adjustResize"
       // An accessible sheet would be one element, hiding its controls from VoiceOver.
       accessible={false}
       accessibilityRole={null}

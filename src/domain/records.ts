@@ -17,7 +17,7 @@ export interface TagGroup {
   copies: number;
 }
 
-const nameSchema = (what: string, limit: number): z.ZodString =>
+export const nameSchema = (what: string, limit: number): z.ZodString =>
   z
     .string()
     .trim()
@@ -28,6 +28,7 @@ const nameSchema = (what: string, limit: number): z.ZodString =>
 export const tagNameSchema = nameSchema('tag', 30);
 export const deckNameSchema = nameSchema('deck', 60);
 export const wishlistNameSchema = nameSchema('wishlist', 60);
+export const playerNameSchema = nameSchema('player', 20);
 
 /** The first rule that a value breaks, in words for the user, or null. */
 export const problemWith = (schema: z.ZodType, value: unknown): string | null =>
