@@ -43,7 +43,7 @@ export interface Deck extends DeckFields {
   lines: DeckLine[];
 }
 
-interface DeckCopies {
+export interface DeckCopies {
   cardId: string;
   quantity: number;
   board: Board;
