@@ -6,6 +6,7 @@ import AddSheetHost from '../components/add/AddSheetHost';
 import QuestionHost from '../components/QuestionHost';
 import ToastHost from '../components/ToastHost';
 import {useCatalogueUpdates} from '../hooks/useCatalogueUpdates';
+import {useRoundAlerts} from '../hooks/useRoundAlerts';
 import {useSyncing} from '../hooks/useSyncing';
 import {useColors, useScheme} from '../theme';
 import {linking} from './linking';
@@ -24,6 +25,7 @@ const DOCUMENT_TITLE = {formatter: (): string => 'Card Companion'};
 const Shell = () => {
   useSyncing();
   useCatalogueUpdates();
+  useRoundAlerts();
   const colors = useColors();
   const dark = useScheme() === 'dark';
   const theme = useMemo(
