@@ -12,18 +12,21 @@ export const ownBytes = (bytes: Bytes): Uint8Array => new Uint8Array(bytes as Ar
 /** Sorts after every character that a term can hold. */
 export const PAST_ANY_ENDING = 'char(1114111)';
 
-// A prefix needs one row: the index has one for each point where words branch, and the first
-// term that starts with the prefix is the point under which all such words lie.
+// Of the terms that start with a prefix, either the first is a branch that stands for them all,
+// or there are only a few. The list is materialised so that its JSON is read once.
 const READ_SETS = `
-  SELECT wanted.key AS lookup, sets.keys
-  FROM json_each(?) wanted
+  WITH wanted AS MATERIALIZED (
+    SELECT key AS lookup, value ->> 0 AS field, value ->> 1 AS low, value ->> 2 AS high
+    FROM json_each(?))
+  SELECT lookup, sets.keys
+  FROM wanted
   CROSS JOIN cat.search_sets sets
-    ON sets.field = wanted.value ->> 0
-   AND sets.term BETWEEN wanted.value ->> 1 AND coalesce(
-     wanted.value ->> 2,
-     (SELECT min(term) FROM cat.search_sets
-      WHERE field = wanted.value ->> 0
-        AND term BETWEEN wanted.value ->> 1 AND (wanted.value ->> 1) || ${PAST_ANY_ENDING}))`;
+    ON sets.field = wanted.field
+   AND sets.term BETWEEN low AND coalesce(
+     high,
+     (SELECT iif(is_branch, term, low || ${PAST_ANY_ENDING}) FROM cat.search_sets
+      WHERE field = wanted.field AND term BETWEEN low AND low || ${PAST_ANY_ENDING}
+      ORDER BY term LIMIT 1))`;
 
 const partsOf = (match: Match): Match[] =>
   'all' in match ? match.all : 'any' in match ? match.any : 'none' in match ? match.none : [];

@@ -79,6 +79,7 @@ export const SEARCH_TABLES = `
   CREATE TABLE search_sets (
     field INTEGER NOT NULL,        -- FIELDS
     term NOT NULL,                 -- text, or a number that sorts as one
+    is_branch INTEGER NOT NULL,    -- it holds the keys of all terms that start with this one
     keys BLOB NOT NULL,            -- KeySet.encode
     PRIMARY KEY (field, term)
   ) WITHOUT ROWID;
