@@ -1,0 +1,180 @@
+import {groupDigits} from '../wording';
+import {
+  isKind,
+  isShown,
+  Ledger,
+  lookupKeyOf,
+  type Held,
+  type RecordSource,
+  type Write,
+} from './ledger';
+import {editMergedEntry, joinEqualEntries} from './mergeEntries';
+import {editMergedTag, joinEqualTags, withCurrentTags} from './mergeTags';
+import {KINDS, readPushed, type Kind, type Rejection, type Version} from './wire';
+
+/** A clock set to the wrong day keeps its stamps. One further ahead gets the server's time. */
+export const STAMP_LEAD_LIMIT_MS = 48 * 3_600_000;
+const WILD_STAMPS_KEPT = 16;
+
+export interface Account {
+  /** The position of its last accepted write. */
+  position: number;
+  recordCount: number;
+}
+
+export interface PushContext {
+  now: number;
+  newId: () => string;
+  /** The most records that an account may hold, deleted ones included. */
+  recordLimit: number;
+}
+
+export interface PushOutcome {
+  rejected: Rejection[];
+  /** To store together with `account`, all or nothing. */
+  writes: Write[];
+  account: Account;
+}
+
+/** Positive if `a` wins. At equal stamps a deletion wins, then the greater contents as JSON. */
+const compareVersions = (a: Version, b: Version): number => {
+  if (a.updatedAt !== b.updatedAt || a.deleted || b.deleted) {
+    return a.updatedAt - b.updatedAt || Number(a.deleted) - Number(b.deleted);
+  }
+  const [first, second] = [JSON.stringify(a.data), JSON.stringify(b.data)];
+  return Number(first > second) - Number(first < second);
+};
+
+const takeNewer = async (
+  ledger: Ledger,
+  held: Held,
+  version: Version,
+  newId: () => string,
+): Promise<void> => {
+  if (held.mergedInto === null) {
+    ledger.replace(held, version);
+  } else if (isKind(version, 'tag')) {
+    await editMergedTag(ledger, held as Held<'tag'>, version);
+  } else if (isKind(version, 'collectionEntry')) {
+    await editMergedEntry(ledger, held as Held<'collectionEntry'>, version, newId);
+  }
+};
+
+const takeVersion = async (
+  ledger: Ledger,
+  sent: Version,
+  {now, newId}: PushContext,
+): Promise<void> => {
+  const held = await ledger.get(sent.kind, sent.id);
+  if (held?.wildStamps.includes(sent.updatedAt)) {
+    return ledger.resend(held);
+  }
+  const isWild = sent.updatedAt > now + STAMP_LEAD_LIMIT_MS;
+  const version: Version = {
+    ...sent,
+    updatedAt: isWild ? Math.max(now, (held?.shownAt ?? 0) + 1) : sent.updatedAt,
+    data:
+      isKind(sent, 'collectionEntry') && sent.data
+        ? await withCurrentTags(ledger, sent.data)
+        : sent.data,
+  };
+  const order = held ? compareVersions(version, held) : 0;
+  if (held && order > 0) {
+    await takeNewer(ledger, held, version, newId);
+  } else if (held && (order < 0 || held.shownAt !== held.updatedAt || held.mergedInto !== null)) {
+    // The device passes over what it pulls for a pending record, so it may have missed the winner.
+    ledger.resend(held);
+  }
+  const record = held ?? ledger.add(version);
+  if (isWild) {
+    record.wildStamps = [sent.updatedAt, ...record.wildStamps].slice(0, WILD_STAMPS_KEPT);
+  }
+};
+
+const changedOf = (ledger: Ledger, kind: Kind): Held[] =>
+  [...ledger.changed].filter(record => record.kind === kind);
+
+/** For each changed record of a kind, all those that share its key. */
+const equalSets = async <K extends Kind>(ledger: Ledger, kind: K): Promise<Held<K>[][]> => {
+  const keys = changedOf(ledger, kind).flatMap(record => lookupKeyOf(record) ?? []);
+  return [...(await ledger.byKey(kind, keys)).values()].filter(equal => equal.length > 1);
+};
+
+/** Deleting a list deletes its lines, even those that another device is adding. Undo is kept. */
+const followLists = async (ledger: Ledger, listKind: Kind, lineKind: Kind): Promise<void> => {
+  const listIds = changedOf(ledger, listKind).map(list => list.id);
+  const ofChangedLists = [...(await ledger.byKey(lineKind, listIds)).values()].flat();
+  const lines = [...changedOf(ledger, lineKind), ...ofChangedLists];
+  await ledger.load(
+    listKind,
+    lines.flatMap(line => lookupKeyOf(line) ?? []),
+  );
+  for (const line of lines) {
+    const listId = lookupKeyOf(line);
+    if (listId !== null) {
+      const list = await ledger.get(listKind, listId);
+      const orphaned = list !== null && !isShown(list);
+      if (line.orphaned !== orphaned) {
+        ledger.amend(line, {orphaned});
+      }
+    }
+  }
+};
+
+/** The whole merge rule: what a push does to an account. The caller stores the outcome. */
+export const mergePush = async (
+  pushed: readonly unknown[],
+  source: RecordSource,
+  account: Account,
+  context: PushContext,
+): Promise<PushOutcome> => {
+  const ledger = new Ledger(source);
+  const read = pushed.map(readPushed);
+  const rejected = read.filter(item => 'reason' in item);
+  const versions = read.filter(item => 'kind' in item);
+
+  for (const kind of KINDS) {
+    const ofKind = versions.filter(version => version.kind === kind);
+    await ledger.load(
+      kind,
+      ofKind.map(version => version.id),
+    );
+    await ledger.load(
+      'tag',
+      ofKind.flatMap(version =>
+        isKind(version, 'collectionEntry') ? (version.data?.tagIds ?? []) : [],
+      ),
+    );
+    for (const version of ofKind) {
+      const isFull = account.recordCount + ledger.added >= context.recordLimit;
+      if (isFull && !(await ledger.get(kind, version.id))) {
+        const limit = groupDigits(context.recordLimit);
+        rejected.push({id: version.id, reason: `An account holds at most ${limit} records.`});
+      } else {
+        await takeVersion(ledger, version, context);
+      }
+    }
+  }
+
+  // Only now, or two tags that exchange names in one push would be joined on the way.
+  for (const equal of await equalSets(ledger, 'tag')) {
+    await joinEqualTags(ledger, equal);
+  }
+  for (const equal of await equalSets(ledger, 'collectionEntry')) {
+    joinEqualEntries(ledger, equal, context.newId);
+  }
+  await followLists(ledger, 'deck', 'deckCard');
+  await followLists(ledger, 'wishlist', 'wishlistItem');
+
+  // Positions keep up with the clock, so they still rise after the server is restored from a backup.
+  const first = Math.max(account.position + 1, context.now);
+  const writes = [...ledger.changed].map((record, index) => ({record, position: first + index}));
+  return {
+    rejected,
+    writes,
+    account: {
+      position: writes[writes.length - 1]?.position ?? account.position,
+      recordCount: account.recordCount + ledger.added,
+    },
+  };
+};

@@ -1,0 +1,117 @@
+// The server never changes the number of copies under an id that a device knows. A sum gets a new
+// id, and the ids it replaces keep the version that their device last wrote. So a write to a
+// replaced id can only come from a device that has not heard of the merge, and its difference from
+// that version is exactly what the user did.
+import {ENTRY_COPY_LIMIT, type TagGroup} from '../records';
+import {copiesIn, mergeGroups} from '../tagGroups';
+import {keyOf, type Held, type Ledger} from './ledger';
+import {entryHolding, type Version} from './wire';
+
+type Entry = Held<'collectionEntry'>;
+
+const tagSetOf = (group: TagGroup): string => group.tagIds.join(' ');
+
+/**
+ * `current` with the copies `before` exchanged for the copies `after`. Copies that have been
+ * retagged meanwhile are taken from other groups, so that the total is right.
+ */
+export const exchangeCopies = (
+  current: readonly TagGroup[],
+  before: readonly TagGroup[],
+  after: readonly TagGroup[],
+): TagGroup[] => {
+  const pool = mergeGroups([...current, ...after]);
+  const take = (group: TagGroup | undefined, wanted: number): number => {
+    const taken = Math.min(group?.copies ?? 0, wanted);
+    if (group) {
+      group.copies -= taken;
+    }
+    return taken;
+  };
+  const byTagSet = new Map(pool.map(group => [tagSetOf(group), group]));
+  let owed = copiesIn(before);
+  for (const group of before) {
+    owed -= take(byTagSet.get(tagSetOf(group)), group.copies);
+  }
+  const justChosen = new Set(after.map(tagSetOf));
+  for (const group of [...pool.filter(other => !justChosen.has(tagSetOf(other))), ...pool]) {
+    owed -= take(group, owed);
+  }
+  return pool.filter(group => group.copies > 0);
+};
+
+/** Replaces these entries with a new one that holds `groups`, or is deleted if there are none. */
+const succeed = (
+  ledger: Ledger,
+  entries: readonly Entry[],
+  groups: readonly TagGroup[],
+  id: string,
+): Entry => {
+  const like = entries[0]!.data!;
+  const heir = ledger.add({
+    kind: 'collectionEntry',
+    id,
+    updatedAt: Math.max(...entries.map(entry => entry.shownAt)),
+    deleted: groups.length === 0,
+    data: groups.length === 0 ? like : entryHolding(like, groups),
+  });
+  entries.forEach(entry => ledger.amend(entry, {mergedInto: id}));
+  return heir;
+};
+
+/** Takes a newer version of an entry that has been merged, and carries its change to the sum. */
+export const editMergedEntry = async (
+  ledger: Ledger,
+  entry: Entry,
+  version: Version<'collectionEntry'>,
+  newId: () => string,
+): Promise<void> => {
+  const before = entry.data!.groups;
+  const heir = await ledger.heirOf(entry);
+  const current = heir.deleted ? [] : heir.data!.groups;
+  const edited =
+    !version.deleted && keyOf(version) === keyOf(entry)
+      ? exchangeCopies(current, before, version.data!.groups)
+      : null;
+  // A deletion, another condition, or more than fits: the entry takes its copies and leaves the sum.
+  const stays = edited !== null && copiesIn(edited) <= ENTRY_COPY_LIMIT;
+  const groups = stays ? edited : exchangeCopies(current, before, []);
+
+  ledger.replace(entry, version);
+  if (!stays) {
+    entry.mergedInto = null;
+  }
+  if (JSON.stringify(groups) === JSON.stringify(current)) {
+    return;
+  }
+  if (heir.deleted) {
+    // The sum was deleted without these further copies. It is left as it is, for Undo.
+    const rest = {...version, id: newId(), data: entryHolding(version.data!, groups)};
+    entry.mergedInto = ledger.add(rest).id;
+  } else {
+    succeed(ledger, [heir], groups, newId());
+  }
+};
+
+/** Makes one entry of those with the same card, condition and foil, as far as they fit in one. */
+export const joinEqualEntries = (
+  ledger: Ledger,
+  equal: readonly Entry[],
+  newId: () => string,
+): void => {
+  const piles: {entries: Entry[]; copies: number}[] = [];
+  for (const entry of equal) {
+    const {quantity} = entry.data!;
+    const pile = piles.find(({copies}) => copies + quantity <= ENTRY_COPY_LIMIT);
+    if (pile) {
+      pile.entries.push(entry);
+      pile.copies += quantity;
+    } else {
+      piles.push({entries: [entry], copies: quantity});
+    }
+  }
+  for (const {entries} of piles.filter(pile => pile.entries.length > 1)) {
+    const groups = entries.flatMap(entry => entry.data!.groups);
+    succeed(ledger, entries, groups, newId());
+  }
+};

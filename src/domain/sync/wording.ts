@@ -1,0 +1,10 @@
+import {format, isToday} from 'date-fns';
+import {countOf} from '../wording';
+
+const lastSyncInWords = (syncedAt: number | null): string =>
+  syncedAt === null
+    ? 'Not synced yet'
+    : `Last synced ${format(syncedAt, isToday(syncedAt) ? "'today at' p" : "d MMM yyyy 'at' p")}`;
+
+export const syncInWords = (pendingCount: number, syncedAt: number | null): string =>
+  `${countOf(pendingCount, 'change')} pending · ${lastSyncInWords(syncedAt)}`;
