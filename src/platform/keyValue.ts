@@ -1,4 +1,5 @@
-import {MMKVLoader} from 'react-native-mmkv-storage';
+import {IOSAccessibleStates, MMKVLoader} from 'react-native-mmkv-storage';
+import {v4 as randomUuid} from 'uuid';
 import type {KeyValueStore} from './contracts';
 
 const over = (loader: MMKVLoader): KeyValueStore => {
@@ -14,9 +15,17 @@ const over = (loader: MMKVLoader): KeyValueStore => {
   };
 };
 
+/** MMKV takes 16 characters. The key that the library would make comes from `Math.random`. */
+const randomKey = (): string =>
+  String.fromCharCode(...randomUuid({}, new Uint8Array(16)).map(byte => 48 + (byte % 64)));
+
 export const settingsStore: KeyValueStore = over(new MMKVLoader().withInstanceID('settings'));
 
-/** Encrypted with a key that the Keychain or Keystore holds. */
+/** The first run's key goes into the Keychain or Keystore, never leaves the device, and is reused. */
 export const secretStore: KeyValueStore = over(
-  new MMKVLoader().withInstanceID('secrets').withEncryption(),
+  new MMKVLoader()
+    .withInstanceID('secrets')
+    .setAccessibleIOS(IOSAccessibleStates.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY)
+    .withEncryption()
+    .encryptWithCustomKey(randomKey(), true),
 );
