@@ -17,3 +17,10 @@ BackHandler.addEventListener = () => ({remove: () => undefined});
 
 AppRegistry.registerComponent('CardCompanion', () => App);
 AppRegistry.runApplication('CardCompanion', {rootTag: document.getElementById('root')});
+
+// Neither exists at an insecure address, where start-up says what is wrong.
+if (window.isSecureContext) {
+  // A browser may refuse either. The app then works online, and its data is kept like any site's.
+  navigator.serviceWorker?.register('/sw.js').catch(() => undefined);
+  navigator.storage.persist().catch(() => undefined);
+}

@@ -1,5 +1,6 @@
 import {transformAsync} from '@babel/core';
 import {defineConfig, type Plugin} from 'vite';
+import {offlineStart} from './offlineStart.mjs';
 
 const extensions = [
   '.web.tsx',
@@ -41,7 +42,7 @@ const worklets: Plugin = {
 
 export default defineConfig(({mode}) => ({
   root: import.meta.dirname,
-  plugins: [worklets],
+  plugins: [worklets, offlineStart],
   resolve: {alias: {'react-native': 'react-native-web'}, extensions},
   define: {__DEV__: String(mode !== 'production'), global: 'globalThis'},
   oxc: {jsx: {runtime: 'automatic'}},
