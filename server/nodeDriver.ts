@@ -1,48 +1,47 @@
 import Sqlite from 'better-sqlite3';
-import {connect, type Database, type SqlDriver} from '../src/database/connection';
+import {connect, type Database, type SqlDriver, type SqlValue} from '../src/database/connection';
+import {
+  CATALOGUE_PROBE,
+  fileAttacher,
+  OPENING_PRAGMAS,
+  statementCache,
+} from '../src/database/driverParts';
 import {migrate} from '../src/database/migrations';
 
-const STATEMENT_CACHE_SIZE = 200;
+/**
+ * better-sqlite3 binds every number as a float. op-sqlite binds those that fit 32 bits as
+ * integers; doing exactly that here lets tests on Node see what a phone would.
+ */
+export const boundAsOnPhones = (value: SqlValue): SqlValue | bigint =>
+  typeof value === 'number' && (value | 0) === value ? BigInt(value) : value;
+
+const probe = async (file: string): Promise<void> => {
+  const candidate = new Sqlite(file, {readonly: true, fileMustExist: true});
+  try {
+    candidate.prepare(CATALOGUE_PROBE).get();
+  } finally {
+    candidate.close();
+  }
+};
 
 export const openNodeDriver = (userFile: string): SqlDriver => {
   const sqlite = new Sqlite(userFile);
-  const statements = new Map<string, Sqlite.Statement>();
-  let catalogueFile: string | null = null;
+  OPENING_PRAGMAS.forEach(pragma => sqlite.exec(pragma));
+  const statements = statementCache(text => sqlite.prepare(text));
 
-  const prepared = (text: string): Sqlite.Statement => {
-    if (statements.size >= STATEMENT_CACHE_SIZE) {
-      statements.clear();
+  const execute: SqlDriver['execute'] = async (text, params) => {
+    const statement = statements.get(text);
+    const values = params.map(boundAsOnPhones);
+    if (statement.reader) {
+      return statement.all(values);
     }
-    const statement = statements.get(text) ?? sqlite.prepare(text);
-    statements.set(text, statement);
-    return statement;
+    statement.run(values);
+    return [];
   };
 
   return {
-    execute: async (text, params) => {
-      const statement = prepared(text);
-      // better-sqlite3 binds every number as a float; the other drivers bind whole ones as integers.
-      const values = params.map(value => (Number.isSafeInteger(value) ? BigInt(value!) : value));
-      if (statement.reader) {
-        return statement.all(values);
-      }
-      statement.run(values);
-      return [];
-    },
-    attachCatalogue: async file => {
-      const probe = new Sqlite(file, {readonly: true, fileMustExist: true});
-      try {
-        probe.pragma('schema_version');
-      } finally {
-        probe.close();
-      }
-      statements.clear();
-      if (catalogueFile) {
-        sqlite.exec('DETACH cat');
-      }
-      sqlite.prepare('ATTACH ? AS cat').run(file);
-      catalogueFile = file;
-    },
+    execute,
+    attachCatalogue: fileAttacher(execute, probe),
     close: async () => {
       sqlite.close();
     },

@@ -1,17 +1,82 @@
 import type {SqlDriver} from '../database/connection';
+import {Refusal} from '../domain/errors';
+import {readCatalogueBytes} from './catalogueFiles.web';
+import type {Reply, Request} from './sqliteWorker.web';
 
-export const openDriver = async (): Promise<SqlDriver> => {
+/** A reload frees the lock at once; only a page that lives on keeps it this long. */
+const OTHER_TAB_AFTER_MS = 2500;
+
+/** Makes this the only tab with the user's data open, until the result is called. */
+const claimForThisTab = (): Promise<() => void> =>
+  new Promise((resolve, reject) => {
+    navigator.locks
+      .request(
+        'open-tab',
+        {signal: AbortSignal.timeout(OTHER_TAB_AFTER_MS)},
+        () => new Promise<void>(release => resolve(release)),
+      )
+      .catch((error: Error) =>
+        reject(
+          error.name === 'TimeoutError'
+            ? new Refusal(
+                'It is open in another tab or window. Carry on there, or close that one and retry.',
+              )
+            : error,
+        ),
+      );
+  });
+
+/** Answers at once; a failure to start shows in the first statement. */
+const workerDriver = (storage: 'lasting' | 'scratch', onClosed?: () => void): SqlDriver => {
   const worker = new Worker(new URL('./sqliteWorker.web.ts', import.meta.url), {type: 'module'});
-  const call = <Result>(method: string, ...args: unknown[]): Promise<Result> =>
-    new Promise((resolve, reject) => {
-      worker.onmessage = ({data}) =>
-        'error' in data ? reject(new Error(data.error)) : resolve(data.result);
-      worker.postMessage({method, args});
-    });
-  await call('open');
+  // The worker answers in order.
+  const waiting: ((reply: Reply) => void)[] = [];
+  let stopped: Reply | null = null;
+
+  const stop = (error: string): void => {
+    const reply = (stopped = {error});
+    worker.terminate();
+    waiting.splice(0).forEach(settle => settle(reply));
+  };
+  worker.onmessage = ({data}: MessageEvent<Reply>) => waiting.shift()?.(data);
+  worker.onerror = () => stop('The database engine did not load. Check your connection.');
+
+  const call = async (request: Request, transfer: Transferable[] = []): Promise<unknown[]> => {
+    const reply =
+      stopped ??
+      (await new Promise<Reply>(settle => {
+        worker.postMessage(request, transfer);
+        waiting.push(settle);
+      }));
+    if ('error' in reply) {
+      throw new Error(reply.error);
+    }
+    return reply.rows;
+  };
+
+  call({kind: 'open', storage}).catch((error: Error) => stop(error.message));
+
   return {
-    execute: (statement, params) => call('execute', statement, params),
-    attachCatalogue: file => call('attachCatalogue', file),
-    close: async () => worker.terminate(),
+    execute: (statement, params) => call({kind: 'execute', statement, params}),
+    attachCatalogue: async file => {
+      const bytes = await readCatalogueBytes(file);
+      await call({kind: 'attach', bytes}, [bytes]);
+    },
+    // Every commit is on disk already, so there is nothing to flush.
+    close: async () => {
+      stop('The database is closed.');
+      onClosed?.();
+    },
   };
 };
+
+export const openDriver = async (): Promise<SqlDriver> => {
+  if (!window.isSecureContext) {
+    throw new Refusal(
+      'A browser lets it store cards only at a secure address. Open it with https://, or at localhost.',
+    );
+  }
+  return workerDriver('lasting', await claimForThisTab());
+};
+
+export const openScratchDriver = async (): Promise<SqlDriver> => workerDriver('scratch');

@@ -9,14 +9,21 @@ interface Props {
 
 /** Holds the app back until its database is open. */
 const StartupGate = ({children}: Props): ReactNode => {
-  const {isSuccess, isFetching, error, refetch} = useStartup();
-  if (isSuccess) {
+  const {isReady, percent, error, retry} = useStartup();
+  if (isReady) {
     return children;
   }
-  return error && !isFetching ? (
-    <Failure title="Card Companion could not start" error={error} onRetry={refetch} />
-  ) : (
-    <Spinner caption="Opening the card database…" />
+  if (error) {
+    return <Failure title="Card Companion could not start" error={error} onRetry={retry} />;
+  }
+  return (
+    <Spinner
+      caption={
+        percent === null || percent === 100
+          ? 'Opening the card database…'
+          : `Downloading the cards for offline use… ${percent}%`
+      }
+    />
   );
 };
 
