@@ -88,10 +88,10 @@ export const readCandidates = async (
 };
 
 export const readHeldCopies = async (sql: Sql): Promise<HeldCopies> => {
-  // The keys are those of `entryKey`.
+  // The keys are those of `entryKey`. Where sync left two equal entries, the emptier one is added to.
   const held = await sql.first<{json: string}>(
     `SELECT json_group_object(key, copies) AS json
-     FROM (SELECT card_id || ':' || condition || ':' || foil AS key, sum(quantity) AS copies
+     FROM (SELECT card_id || ':' || condition || ':' || foil AS key, min(quantity) AS copies
            FROM entries WHERE deleted = 0 GROUP BY card_id, condition, foil)`,
   );
   return JSON.parse(held!.json);

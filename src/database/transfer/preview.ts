@@ -62,14 +62,14 @@ const matchByName = async (sql: Sql, lines: ImportLine[], findSets: SetFinder): 
 };
 
 /**
- * Reads a list and finds its cards, writing nothing. `onProgress` gets the share done and is
- * awaited between batches: it can let a screen draw, or throw to stop.
+ * Reads a list and finds its cards, writing nothing. It works in batches, so a screen can draw
+ * while SQLite answers. `onProgress` gets the share done after each, and can throw to stop.
  */
 export const previewImport = async (
   sql: Sql,
   text: string,
   target: ImportTarget,
-  onProgress?: (share: number) => Promise<void>,
+  onProgress?: (share: number) => void,
 ): Promise<ImportPreview> => {
   const {title, unusedColumns, keepsUnknownIds, batches} = readList(text, target);
   const findSets = setFinderOver(await readKnownSets(sql));
@@ -80,7 +80,7 @@ export const previewImport = async (
     const withoutCard = batch.filter(line => !line.match.card);
     await matchByName(sql, withoutCard, findSets);
     lines.push(...batch);
-    await onProgress?.(share);
+    onProgress?.(share);
   }
   if (lines.length === 0) {
     throw new Refusal('There are no cards in this list. Write one a line, such as "4 Opt".');

@@ -38,7 +38,9 @@ export const COLUMNS = {
     `collector number, collectors number, collector no, collector num, collector, card number,
      card no, set number, number, num, no, cn`,
   ),
-  foil: keysOf('foil, is foil, finish, printing, premium, foiling, etched, is etched, foil variant'),
+  foil: keysOf(
+    'foil, is foil, finish, printing, premium, foiling, etched, is etched, foil variant',
+  ),
   condition: keysOf('condition, card condition, cond, grade, quality, zustand, etat'),
   tags: keysOf('tags, tag, labels, label'),
   folder: keysOf('binder name, folder name, list name, binder, folder, location, box'),
@@ -106,7 +108,8 @@ export const SECTIONS = meanings<Section>({
          oathbreaker, signature spell`,
   side: `sideboard, side, sb, side deck, sideboard cards, banquillo, reserva, réserve, サイドボード,
          사이드보드, Резерв, 备牌, attractions, stickers, contraptions`,
-  companion: 'companion, compañero, companheiro, compagno, compagnon, gefährte, 相棒, 동료, Компаньон, 伙伴',
+  companion:
+    'companion, compañero, companheiro, compagno, compagnon, gefährte, 相棒, 동료, Компаньон, 伙伴',
   maybe: 'maybeboard, maybe, considering, acquireboard',
   tokens: 'tokens, tokens & extras',
   about: 'about, metadata',

@@ -55,7 +55,9 @@ export const corrected = (lines: readonly ImportLine[], correction: Correction):
       const {value, renamed} = correction;
       return amend(
         ({tags}) =>
-          tags.includes(value) && {tags: tags.flatMap(tag => (tag === value ? (renamed ?? []) : tag))},
+          tags.includes(value) && {
+            tags: tags.flatMap(tag => (tag === value ? (renamed ?? []) : tag)),
+          },
       );
     }
   }

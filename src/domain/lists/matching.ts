@@ -127,7 +127,10 @@ export const chooseCard = (
     pool = narrowed(pool, ({namedBy}) => namedBy === 'whole');
     pool = narrowed(pool, ({card}) => card.name.toLowerCase() === form.name.toLowerCase());
     pool = narrowed(pool, ({hasNumber}) => hasNumber);
-    pool = narrowed(pool, ({printingsInSets}) => printingsInSets > 0);
+    // One set can hold two tokens of a name, so an id or number that fits neither rules out both.
+    if (pool[0]!.kind === 'any' || !(row.cardId || row.collectorNumber)) {
+      pool = narrowed(pool, ({printingsInSets}) => printingsInSets > 0);
+    }
     pool = narrowed(pool, ({namedBy}) => namedBy === 'frontFace');
     // A few playtest cards share a name with a later, real card.
     pool = narrowed(pool, ({isPlayable}) => isPlayable);

@@ -6,6 +6,8 @@ import {remembered} from './cells';
 import type {Match} from './matching';
 import {SKIP_REASONS, type ImportTarget, type ListRow} from './rows';
 
+const LONGEST_LABEL = 200;
+
 export interface ImportLine {
   row: ListRow;
   match: Match;
@@ -54,7 +56,9 @@ const cellProblem = (row: ListRow, tagProblem: (tag: string) => string | null): 
 const quantityFault = (row: ListRow, before: number, limit: number): string | null => {
   const written = row.unread?.quantity;
   if (written !== undefined) {
-    return written ? `The quantity "${written}" is not a whole number.` : 'The quantity is missing.';
+    return written
+      ? `The quantity "${written}" is not a whole number.`
+      : 'The quantity is missing.';
   }
   if (row.quantity === 0) {
     return 'The quantity is 0.';
@@ -120,7 +124,9 @@ export const reviewLines = (
 export const skipSecondFaces = (lines: readonly ImportLine[]): void => {
   const keyOf = ({row, match}: ImportLine): string =>
     [match.card?.id, row.collectorNumber, row.quantity, row.condition, row.foil, row.tags].join();
-  const faces = lines.filter(({row, match}) => match.face && row.collectorNumber && !row.skipReason);
+  const faces = lines.filter(
+    ({row, match}) => match.face && row.collectorNumber && !row.skipReason,
+  );
   const fronts = new Map<string, number>();
   for (const key of faces.filter(({match}) => match.face === 'front').map(keyOf)) {
     fronts.set(key, (fronts.get(key) ?? 0) + 1);
@@ -132,4 +138,19 @@ export const skipSecondFaces = (lines: readonly ImportLine[]): void => {
       line.row.skipReason = SKIP_REASONS.secondFace;
     }
   }
+};
+
+/** A line in few words. A table's raw line is mostly ids and dates. */
+export const labelOf = ({
+  names,
+  sets,
+  collectorNumber,
+  quantity,
+  unread,
+  text,
+}: ListRow): string => {
+  const name = names[names.length - 1]!;
+  const count = unread?.quantity ?? quantity;
+  const parts = [count, name, sets[0] && `(${sets[0]})`, collectorNumber];
+  return (name ? parts.filter(part => part || part === 0).join(' ') : text).slice(0, LONGEST_LABEL);
 };

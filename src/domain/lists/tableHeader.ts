@@ -33,7 +33,8 @@ const asHeader = (line: string, index: number, delimiter: string): TableHeader =
 const hasQuantity = ({columns}: TableHeader): boolean =>
   columns.quantity.length + columns.foilQuantity.length > 0;
 
-const knownColumns = ({columns}: TableHeader): number => new Set(Object.values(columns).flat()).size;
+const knownColumns = ({columns}: TableHeader): number =>
+  new Set(Object.values(columns).flat()).size;
 
 /** The line that names the columns, or null for a list that is not a table. */
 export const findHeader = (lines: readonly string[]): TableHeader | null => {

@@ -115,7 +115,8 @@ const rowReader = (
       section === 'side' ||
       section === 'companion' ||
       readYes(cellAt(cells, columns.sideboarded[0]));
-    const isFooter = (name === '' || quantity === null) && FOOTER.test(cellAt(cells, 0));
+    const isFooter =
+      (name === '' || quantity === null || columns.name[0] === 0) && FOOTER.test(cellAt(cells, 0));
     return {
       lineNumber,
       text,

@@ -14,7 +14,7 @@ const lineCount = (cells: readonly string[]): number => cells.join('').split('\n
 /** People type `1, "Dina, Soul Steeper"`, but CSV reads a quote only right after the delimiter. */
 const withTightQuotes = (text: string, delimiter: string): string =>
   text.includes(`${delimiter} "`)
-    ? text.replace(new RegExp(`[${delimiter}] +"(?!"[^${delimiter}\\n])`, 'g'), `${delimiter}"`)
+    ? text.replace(new RegExp(`(^|[${delimiter}\\n]) *("[^"]*(?:""[^"]*)*")`, 'g'), '$1$2')
     : text;
 
 /** Splits the lines from `start` into cells, a batch at a time. */

@@ -79,7 +79,7 @@ export const readTextLine = (text: string, lineNumber: number): TextLine => {
   rest = rest.includes('#') ? rest.replace(/([)\]]) #(?=\d\S*( [*#[]|$))/, '$1 ') : rest;
   row.tags = (take(' #', / #.*$/)?.[0].split(/ #!?/) ?? []).map(tag => tag.trim()).filter(Boolean);
 
-  for (let marker; (marker = take('', / (?:\*([\w-]+)\*|\((f|foil|etched)\))(?= |$)/i)); ) {
+  for (let marker; (marker = take('', / (?:\*([\w-]+)\*|\((f|foil|etched)\))(?= |$)/i));) {
     const word = marker[1] ?? marker[2]!;
     row.foil ||= foilOf(word) === true;
     row.condition = GRADES.get(aliasKey(word)) ?? row.condition;

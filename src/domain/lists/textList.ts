@@ -64,7 +64,8 @@ function* rowBatches(lines: readonly string[], target: ImportTarget): Generator<
     if (text === '') {
       startsBlock = true;
       // Some sites write no "Deck" after these short sections.
-      current = current === 'about' || (current === 'companion' && companions[0]) ? 'main' : current;
+      current =
+        current === 'about' || (current === 'companion' && companions[0]) ? 'main' : current;
     } else if (heading) {
       hasHeadings ||= heading !== 'about';
       current = heading === 'group' ? current : heading;

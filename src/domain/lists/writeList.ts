@@ -110,7 +110,10 @@ export const listAsFile = (
   list: ExportList,
   format: ExportFormat,
 ): {name: string; mimeType: string; text: string} => {
-  const stem = nameKey(list.title).match(/[a-z0-9]+/g)?.join('-') ?? list.kind;
+  const stem =
+    nameKey(list.title)
+      .match(/[a-z0-9]+/g)
+      ?.join('-') ?? list.kind;
   const text = writeList(list, format);
   return format === 'csv'
     ? {name: `${stem}.csv`, mimeType: 'text/csv', text: `\uFEFF${text}`}
