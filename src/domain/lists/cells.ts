@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 
 /** A whole number, also as "4x" or a spreadsheet's "4.0". Null for "1.5", "-1" and "1.000". */
 export const quantityOf = (cell: string): number | null => {
-  const digits = /^[x×]?\s*(\d{1,9})(?:[.,]00?)?\s*[x×]?$/i.exec(cell)?.[1];
+  const digits = /^[x×]?\s*(\d{1,9})(?:[.,]00?)?\s*[x×]?$/i.exec(cell.normalize('NFKC'))?.[1];
   return digits === undefined ? null : Number(digits);
 };
 

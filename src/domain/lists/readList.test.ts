@@ -182,11 +182,20 @@ describe('a table', () => {
     ['a comma in a name without quotes', 'Qty,Name,Set\n1,Dina, Soul Steeper,STX\n2,Opt,XLN'],
     ['spaces before quotes', 'Qty, Name, Set\n1, "Dina, Soul Steeper", STX\n2, "Opt", ""'],
     ['a header sorted below', '1,"Dina, Soul Steeper",STX\n2,Opt,XLN\nQty,Name,Set'],
+    ['a code fence', '```csv\nQty,Name\n1,"Dina, Soul Steeper"\n2,Opt\n```'],
+    ['full-width digits', 'Qty,Name\n１,"Dina, Soul Steeper"\n２,Opt'],
     ['a repeated header', 'Qty,Name\n1,"Dina, Soul Steeper"\nQty,Name\n2,Opt'],
   ])('reads %s', (_, text) => {
     expect(rowsOf(text).map(row => [row.quantity, ...row.names])).toEqual([
       [1, 'Dina, Soul Steeper'],
       [2, 'Opt'],
+    ]);
+  });
+
+  test('a Markdown table is a table, and its ruled line is no card', () => {
+    expect(rowsOf('| Qty | Name |\n|---|---|\n| 2 | Opt |')).toMatchObject([
+      {skipReason: SKIP_REASONS.notACard},
+      {quantity: 2, names: ['Opt']},
     ]);
   });
 

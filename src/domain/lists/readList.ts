@@ -51,7 +51,8 @@ const linesOf = (text: string): string[] => {
       `This has over ${groupDigits(LIST_LINE_LIMIT)} lines. Split it and import each part.`,
     );
   }
-  return lines;
+  // A list copied from a chat may come with its code fence.
+  return text.includes('```') ? lines.map(line => (/^```\w*$/.test(line) ? '' : line)) : lines;
 };
 
 /** Reads a deck list or a table of cards, or throws a `Refusal` that names the cause and the fix. */

@@ -27,7 +27,8 @@ const USED: Record<ImportTarget, Field[]> = {
 const GATHERED: Field[] = ['set', 'foil', 'tags', 'folder'];
 
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
-const FOOTER = /^(#|\/\/|(grand |sub)?totals?:?$)/i;
+const NO_NAME = /^[-:]*$/;
+const REMARK = /^(#|\/\/|(grand |sub)?totals?:?$)/i;
 
 const cellAt = (cells: readonly string[], position: number | undefined): string => {
   const cell = position === undefined ? undefined : cells[position];
@@ -64,6 +65,7 @@ const rowReader = (
   target: ImportTarget,
 ): ((cells: string[], lineNumber: number, text: string) => ListRow[]) => {
   const grades = gradesFor(keys);
+  const readQuantity = remembered(quantityOf);
   const readFoil = remembered(foilOf);
   const readYes = remembered(isYes);
   const readTags = remembered(splitTags);
@@ -77,6 +79,11 @@ const rowReader = (
       foil: grade !== cell,
     };
   });
+
+  /** A total, a comment, or a ruled line. */
+  const isRemark = (cells: string[], name: string, quantity: number | null): boolean =>
+    (quantity === null && NO_NAME.test(name)) ||
+    ((quantity === null || name === '' || columns.name[0] === 0) && REMARK.test(cellAt(cells, 0)));
 
   const reasonToSkip = (cells: string[]): string | null => {
     if (target === 'deck') {
@@ -93,7 +100,7 @@ const rowReader = (
     const name = cellAt(cells, columns.name[0]);
     const simpleName = cellAt(cells, columns.simpleName[0]);
     const id = cellAt(cells, columns.cardId[0]).toLowerCase();
-    const quantity = quantityOf(count);
+    const quantity = readQuantity(count);
     const gradeCell = cellAt(cells, columns.condition[0]);
     const grade = readGrade(gradeCell);
     const section = readSection(cellAt(cells, columns.board[0]));
@@ -115,8 +122,6 @@ const rowReader = (
       section === 'side' ||
       section === 'companion' ||
       readYes(cellAt(cells, columns.sideboarded[0]));
-    const isFooter =
-      (name === '' || quantity === null || columns.name[0] === 0) && FOOTER.test(cellAt(cells, 0));
     return {
       lineNumber,
       text,
@@ -130,7 +135,7 @@ const rowReader = (
       condition: grade.condition ?? 'NM',
       tags,
       unread,
-      skipReason: isFooter
+      skipReason: isRemark(cells, name, quantity)
         ? SKIP_REASONS.notACard
         : quantity === 0
           ? SKIP_REASONS.noCopies
@@ -142,11 +147,11 @@ const rowReader = (
     const count = cellAt(cells, columns.quantity[0]);
     const foilCount = cellAt(cells, columns.foilQuantity[0]);
     const row = readRow(cells, lineNumber, text, count);
-    if (foilCount === '' || quantityOf(foilCount) === 0) {
+    if (foilCount === '' || readQuantity(foilCount) === 0) {
       return [row];
     }
     const foilRow = {...readRow(cells, lineNumber, text, foilCount), foil: true};
-    return count === '' || quantityOf(count) === 0 ? [foilRow] : [row, foilRow];
+    return count === '' || readQuantity(count) === 0 ? [foilRow] : [row, foilRow];
   };
 };
 
