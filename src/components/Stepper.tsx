@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {makeStyles, radius} from '../theme';
 import AppText from './AppText';
@@ -12,9 +13,11 @@ interface Props {
   onStep: (step: 1 | -1) => void;
   min?: number;
   max?: number;
+  /** In place of the count: a box to type it in. */
+  children?: ReactNode;
 }
 
-const Stepper = ({label, value, onStep, min = 0, max = Infinity}: Props) => {
+const Stepper = ({label, value, onStep, min = 0, max = Infinity, children}: Props) => {
   const styles = useStyles();
   return (
     <View style={styles.row}>
@@ -27,13 +30,15 @@ const Stepper = ({label, value, onStep, min = 0, max = Infinity}: Props) => {
           <Icon name="minus" size={20} tone="danger" />
         </View>
       </Touchable>
-      <AppText
-        variant="heading"
-        aria-live="polite"
-        testID={`count of ${label}`}
-        style={styles.count}>
-        {value}
-      </AppText>
+      {children ?? (
+        <AppText
+          variant="heading"
+          aria-live="polite"
+          testID={`count of ${label}`}
+          style={styles.count}>
+          {value}
+        </AppText>
+      )}
       <Touchable
         label={`One more ${label}`}
         disabled={value >= max}

@@ -1,7 +1,7 @@
 import {copiesIn} from '../../domain/tagGroups';
 import {tagCounts} from '../../domain/tags';
 import {groupDigits} from '../../domain/wording';
-import {useOwnedCopies} from '../../hooks/useOwned';
+import {useIsOwned, useOwnedCopies} from '../../hooks/useOwned';
 import {useTagsById} from '../../hooks/useTags';
 import Badge from '../Badge';
 import TagLine from './TagLine';
@@ -14,12 +14,13 @@ interface Props {
 
 /** The copies owned of a card, in any printing, and their tags. Nothing when none is owned. */
 const OwnedLine = ({oracleId, tagLimit}: Props) => {
-  const {groups} = useOwnedCopies(oracleId);
+  const isOwned = useIsOwned(oracleId);
+  const {groups} = useOwnedCopies(oracleId, isOwned);
   const tagsById = useTagsById();
   const copies = copiesIn(groups);
-  return copies === 0 ? null : (
+  return !isOwned ? null : (
     <TagLine counts={tagCounts(groups, tagsById)} copies={copies} limit={tagLimit}>
-      <Badge label={`${groupDigits(copies)} owned`} kind="success" />
+      <Badge label={copies === 0 ? 'Owned' : `${groupDigits(copies)} owned`} kind="success" />
     </TagLine>
   );
 };

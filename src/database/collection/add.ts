@@ -1,4 +1,5 @@
-import {ENTRY_COPY_LIMIT, newId, tagKey, type TagGroup} from '../../domain/records';
+import type {Copies, Entry, EntryKind} from '../../domain/collection';
+import {ENTRY_COPY_LIMIT, newId, tagKey} from '../../domain/records';
 import {copiesIn, withTagsReplaced} from '../../domain/tagGroups';
 import {draftTag, TAG_COLORS, type Tag} from '../../domain/tags';
 import type {Transaction} from '../connection';
@@ -9,14 +10,8 @@ import {
   refuseOverLimit,
   refuseUnlessCopies,
   roomiestByKind,
-  type Entry,
-  type EntryKind,
 } from './entries';
 import {ensureTags, noteTagsUsed, readTags} from './tags';
-
-export interface Copies extends EntryKind {
-  groups: TagGroup[];
-}
 
 export interface NewCopies extends EntryKind {
   quantity: number;

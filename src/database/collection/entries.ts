@@ -1,3 +1,4 @@
+import type {Entry, EntryKind} from '../../domain/collection';
 import {ENTRY_COPY_LIMIT, type Condition, type TagGroup} from '../../domain/records';
 import {Refusal} from '../../domain/errors';
 import {copiesIn} from '../../domain/tagGroups';
@@ -5,18 +6,6 @@ import {groupDigits} from '../../domain/wording';
 import {readCardSummary} from '../catalogue/summaries';
 import type {Sql, Transaction} from '../connection';
 import {stamped} from '../stamps';
-
-/** Copies that agree in these belong in one entry. */
-export interface EntryKind {
-  cardId: string;
-  condition: Condition;
-  foil: boolean;
-}
-
-export interface Entry extends EntryKind {
-  id: string;
-  groups: TagGroup[];
-}
 
 export const kindKey = ({cardId, condition, foil}: EntryKind): string =>
   `${cardId} ${condition} ${foil}`;

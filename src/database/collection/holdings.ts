@@ -1,9 +1,17 @@
+import {FACE_SEPARATOR} from '../../domain/card';
 import {JOIN_QUOTE, PRICE_DATE, printingIs, unitCents} from '../catalogue/fragments';
 import type {Sql} from '../connection';
 
 /** Differs whenever the catalogue's row numbers or prices may. */
 const CATALOGUE_BUILD =
   "(SELECT version || ' ' || updated_at || ' ' || prices_as_of FROM cat.meta)";
+
+const UNIT_CENTS = unitCents('holdings.foil');
+
+/** The front face's type line without subtypes, which leaves stats few distinct lines to read. */
+const FRONT_TYPES = `substr(c.type_line, 1, min(
+  instr(c.type_line || ' — ', ' — '),
+  instr(c.type_line || '${FACE_SEPARATOR}', '${FACE_SEPARATOR}')) - 1)`;
 
 /**
  * Brings the catalogue's columns of `holdings` up to date; call it before reading them. A card
@@ -23,10 +31,10 @@ export const refreshHoldings = async (sql: Sql): Promise<void> => {
     await sql.run(
       `UPDATE holdings SET stale = 0,
          (unit_cents, price_date, card_key, printing_key, oracle_id, set_code, set_position,
-          rarity, mana_value, colors, type_line, legality) = (
-           SELECT ${unitCents('holdings.foil')}, ${PRICE_DATE}, c.card_key, p.printing_key,
-                  c.oracle_id, p.set_code, p.set_position, p.rarity, c.mana_value, c.colors,
-                  c.type_line, c.legality
+          rarity, mana_value, colors, front_types, legality) = (
+           SELECT ${UNIT_CENTS}, iif(${UNIT_CENTS} IS NULL, NULL, ${PRICE_DATE}),
+                  c.card_key, p.printing_key, c.oracle_id, p.set_code, p.set_position, p.rarity, c.mana_value, c.colors,
+                  ${FRONT_TYPES}, c.legality
            FROM cat.printings p JOIN cat.cards c ON c.card_key = p.card_key ${JOIN_QUOTE}
            WHERE ${printingIs('holdings.card_id')})
        WHERE stale = 1`,

@@ -19,3 +19,14 @@ export const readOwnedCopies = async (sql: Sql, oracleId: string): Promise<Owned
   rows.forEach(({cardId, quantity}) => (byPrinting[cardId] = (byPrinting[cardId] ?? 0) + quantity));
   return {byPrinting, groups: rows.flatMap(row => JSON.parse(row.groups) as TagGroup[])};
 };
+
+/** The oracle ids of every card owned. */
+export const readOwnedOracles = async (sql: Sql): Promise<Set<string>> => {
+  await refreshHoldings(sql);
+  // One string crosses from SQLite much faster than thousands of rows.
+  const {ids} = (await sql.first<{ids: string | null}>(
+    `SELECT group_concat(oracle_id, ' ') AS ids
+     FROM (SELECT DISTINCT oracle_id FROM holdings WHERE oracle_id IS NOT NULL)`,
+  ))!;
+  return new Set(ids?.split(' '));
+};

@@ -56,3 +56,6 @@ export const ensureTags = async (
   await putTags(tx, [...created.values()]);
   return ids;
 };
+
+export const dropTag = (tx: Transaction, id: string): Promise<void> =>
+  tx.run(`UPDATE tags SET deleted = 1, ${stamped(tx)} WHERE id = ? AND NOT deleted`, [id]);

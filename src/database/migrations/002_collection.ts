@@ -1,7 +1,9 @@
 const MIRROR_ENTRY = `
   DELETE FROM holdings WHERE entry_id = new.id;
-  INSERT INTO holdings (entry_id, card_id, foil, condition, quantity, tag_groups, updated_at)
-  SELECT new.id, new.card_id, new.foil, new.condition, new.quantity, new.tag_groups, new.updated_at
+  INSERT INTO holdings
+    (entry_id, card_id, foil, condition, quantity, tag_groups, group_count, updated_at)
+  SELECT new.id, new.card_id, new.foil, new.condition, new.quantity, new.tag_groups,
+         json_array_length(new.tag_groups), new.updated_at
   WHERE NOT new.deleted;`;
 
 const SAME_CARD = 'new.card_id = old.card_id AND new.foil = old.foil AND new.deleted = old.deleted';
@@ -20,6 +22,7 @@ export default [
      entry_id TEXT NOT NULL UNIQUE,
      foil INTEGER NOT NULL,
      quantity INTEGER NOT NULL,
+     group_count INTEGER NOT NULL,
      stale INTEGER NOT NULL DEFAULT 1,
      unit_cents INTEGER,
      price_date TEXT,
@@ -35,7 +38,7 @@ export default [
      rarity TEXT,
      mana_value REAL,
      colors INTEGER,
-     type_line TEXT,
+     front_types TEXT,
      legality TEXT)`,
   'CREATE INDEX holdings_stale ON holdings (stale) WHERE stale = 1',
   'CREATE INDEX holdings_by_oracle ON holdings (oracle_id) WHERE oracle_id IS NOT NULL',
@@ -48,7 +51,8 @@ export default [
   `CREATE TRIGGER holdings_after_edit
    AFTER UPDATE OF condition, quantity, tag_groups, updated_at ON entries WHEN ${SAME_CARD} BEGIN
      UPDATE holdings SET condition = new.condition, quantity = new.quantity,
-       tag_groups = new.tag_groups, updated_at = new.updated_at
+       tag_groups = new.tag_groups, group_count = json_array_length(new.tag_groups),
+       updated_at = new.updated_at
      WHERE entry_id = new.id;
    END`,
   `CREATE TRIGGER holdings_after_delete AFTER DELETE ON entries BEGIN

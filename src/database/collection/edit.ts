@@ -1,0 +1,70 @@
+import type {Copies, Entry} from '../../domain/collection';
+import {Refusal} from '../../domain/errors';
+import type {TagGroup} from '../../domain/records';
+import {mergeGroups, withTagsReplaced} from '../../domain/tagGroups';
+import type {Tag} from '../../domain/tags';
+import type {Transaction} from '../connection';
+import {addGroups} from './add';
+import {
+  dropEntry,
+  kindKey,
+  putEntries,
+  readEntriesOf,
+  refuseOverLimit,
+  refuseUnlessCopies,
+} from './entries';
+import {ensureTags, noteTagsUsed} from './tags';
+
+const sameGroups = (a: readonly TagGroup[], b: readonly TagGroup[]): boolean =>
+  JSON.stringify(mergeGroups(a)) === JSON.stringify(mergeGroups(b));
+
+/**
+ * Replaces the shown copies of an entry, as the user saw it, with `edited`; its `hidden` copies
+ * stay as they are. Copies that now equal another entry's join it. Gives the entry that holds them.
+ */
+export const editEntry = async (
+  tx: Transaction,
+  seen: Entry & {hidden: TagGroup[]},
+  edited: Copies,
+  tags: readonly Tag[],
+): Promise<Entry> => {
+  refuseUnlessCopies(edited.groups);
+  const owned = await readEntriesOf(tx, [seen.cardId, edited.cardId]);
+  const current = owned.find(entry => entry.id === seen.id);
+  // Writing over another device's edit would lose its copies, or bring back ones that it removed.
+  if (
+    !current ||
+    kindKey(current) !== kindKey(seen) ||
+    !sameGroups(current.groups, [...seen.groups, ...seen.hidden])
+  ) {
+    throw new Refusal(
+      'This entry was changed on another device while you were editing, so nothing was saved. ' +
+        'Close this and open it again to see the change.',
+    );
+  }
+
+  const movesOut =
+    kindKey(edited) !== kindKey(current) &&
+    (seen.hidden.length > 0 || owned.some(entry => kindKey(entry) === kindKey(edited)));
+  if (movesOut) {
+    await (seen.hidden.length > 0
+      ? putEntries(tx, [{...current, groups: mergeGroups(seen.hidden)}])
+      : dropEntry(tx, current.id));
+    return (await addGroups(tx, [edited], tags))[0]!;
+  }
+
+  const tagIds = await ensureTags(tx, tags);
+  const groups = withTagsReplaced([...edited.groups, ...seen.hidden], tagIds);
+  const entry = {...edited, id: current.id, groups};
+  await refuseOverLimit(tx, entry);
+  // Saving with no change must not outdate an edit that another device has yet to send.
+  if (kindKey(entry) !== kindKey(current) || !sameGroups(groups, current.groups)) {
+    await putEntries(tx, [entry]);
+    const before = new Set(seen.groups.flatMap(group => group.tagIds));
+    await noteTagsUsed(
+      tx,
+      [...tagIds.values()].filter(id => !before.has(id)),
+    );
+  }
+  return entry;
+};
