@@ -25,6 +25,7 @@ test.each<[Filter, string, string]>([
   ],
   [set('cost', 'exact', '1,R,R'), 'Costs exactly {1}{R}{R}', 'Cost exactly {1}{R}{R}'],
   [set('type', 'atLeast', 'Creature'), 'Is Creature, maybe more', 'Type: Creature'],
+  [set('type', 'exact', 'Land'), 'Is Land, with no other card type', 'Type exactly Land'],
   [set('rarity', 'exact', 'common'), 'Only ever printed as common', 'Rarity exactly common'],
   [set('set', 'anyOf', 'neo,dmu'), 'Printed in NEO or DMU', 'Set any of NEO, DMU'],
   [set('format', 'anyOf', 'modern', 'banned'), 'Banned in Modern', 'Banned in Modern'],

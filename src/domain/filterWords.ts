@@ -10,6 +10,7 @@ import type {
   SetFilter,
   SetMode,
 } from './search/query';
+import {typeGroupOf} from './typeLine';
 import {listInWords, sentenceCase} from './wording';
 
 export const FIELD_NAMES: Record<Filter['field'], string> = {
@@ -71,15 +72,9 @@ const COLOR_SENTENCES: Sentences = {
   within: 'Has no colour but |; colourless fits too',
 };
 
-const SENTENCES: Record<Exclude<SetField, 'format'>, Sentences> = {
+const SENTENCES: Record<Exclude<SetField, 'format' | 'type'>, Sentences> = {
   identity: COLOR_SENTENCES,
   color: COLOR_SENTENCES,
-  type: {
-    exact: 'Is &, with no other type of that kind',
-    atLeast: 'Is &, maybe more',
-    exclude: 'Is not |',
-    anyOf: 'Is |',
-  },
   keyword: {
     exact: 'Has &, and no other keyword',
     atLeast: 'Has &, maybe more',
@@ -132,6 +127,26 @@ const formatSentences = (filter: SetFilter): Sentences => {
   };
 };
 
+const TYPE_GROUP_NAMES = {supertype: 'supertype', cardType: 'card type', subtype: 'subtype'};
+
+/** Exact looks only at the kinds of type that were chosen: an exact Artifact can be legendary. */
+const typeSentences = ({values}: SetFilter): Sentences => {
+  const groups = new Set(values.map(value => TYPE_GROUP_NAMES[typeGroupOf(value)]));
+  return {
+    exact: `Is &, with no other ${listInWords([...groups], 'or')}`,
+    atLeast: 'Is &, maybe more',
+    exclude: 'Is not |',
+    anyOf: 'Is |',
+  };
+};
+
+const sentencesFor = (filter: SetFilter): Sentences => {
+  if (filter.field === 'type') {
+    return typeSentences(filter);
+  }
+  return filter.field === 'format' ? formatSentences(filter) : SENTENCES[filter.field];
+};
+
 /** Colourless is the lack of colour, so it reads unlike the five colours. */
 const colorlessSentences = (isAlone: boolean): Sentences => {
   const impossible = 'No card is both colourless and |';
@@ -154,7 +169,7 @@ const setSentence = (filter: SetFilter): string => {
   );
   const pattern = hasColorless
     ? (colorlessSentences(names.length === 0)[mode] ?? 'Is colourless')
-    : ((field === 'format' ? formatSentences(filter) : SENTENCES[field])[mode] ?? 'Has only |');
+    : (sentencesFor(filter)[mode] ?? 'Has only |');
   const all = field === 'cost' ? names.join('') : listInWords(names);
   return pattern.replace(/[&|]/, slot => (slot === '&' ? all : listInWords(names, 'or')));
 };

@@ -1,3 +1,11 @@
+/** Offered until the user has searches of their own. */
+export const FIRST_EXAMPLES = [
+  '"draw a card"',
+  't:creature pow>=5',
+  'c=rg mv<=3',
+  'r:mythic usd<=5',
+];
+
 /** The help sheet's searches, each with what it finds. */
 export const SEARCH_EXAMPLES: Record<string, [text: string, meaning: string][]> = {
   Words: [

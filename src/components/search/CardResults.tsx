@@ -8,9 +8,9 @@ import AppText from '../AppText';
 import Failure from '../Failure';
 import {usePagePadding} from '../pagePadding';
 import NoResults from './NoResults';
-import ResultList, {type RowHandlers} from './ResultList';
+import ResultList, {type ResultListOptions} from './ResultList';
 
-interface Props extends RowHandlers {
+interface Props extends ResultListOptions {
   query: SearchQuery;
   /** Given, a search without results offers near names and filters to drop. */
   onChangeQuery?: (query: SearchQuery) => void;
@@ -19,7 +19,7 @@ interface Props extends RowHandlers {
 }
 
 /** The cards that a search finds, as an endless list under their count. */
-const CardResults = ({query, onChangeQuery, tools, ...handlers}: Props) => {
+const CardResults = ({query, onChangeQuery, tools, ...options}: Props) => {
   const {found, isBehind, error, loadMore, retry} = useCardSearch(query);
   const {paddingHorizontal} = usePagePadding();
 
@@ -30,7 +30,7 @@ const CardResults = ({query, onChangeQuery, tools, ...handlers}: Props) => {
     if (found?.count === 0) {
       return <NoResults query={found.query} onChangeQuery={onChangeQuery} />;
     }
-    return found && <ResultList found={found} onEndNear={loadMore} {...handlers} />;
+    return found && <ResultList found={found} onEndNear={loadMore} {...options} />;
   };
 
   return (

@@ -20,7 +20,7 @@ interface Props {
 const NoResults = ({query, onChangeQuery}: Props) => {
   const styles = useStyles();
   const padding = usePagePadding();
-  const ways = useWaysOut(query).data;
+  const {data: ways, isPending} = useWaysOut(query);
   const groups = [
     {title: 'Did you mean', offers: ways?.nearNames ?? []},
     {title: 'Loosen the search', offers: ways?.drops ?? []},
@@ -28,6 +28,17 @@ const NoResults = ({query, onChangeQuery}: Props) => {
 
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={padding}>
+      {groups.length > 0 ? (
+        <AppText variant="listTitle">No cards match</AppText>
+      ) : (
+        !isPending && (
+          <EmptyState
+            icon="card-search-outline"
+            title="No cards match"
+            hint="Check the spelling, or use fewer words."
+          />
+        )
+      )}
       {groups.map(({title, offers}) => (
         <View key={title} role="group" aria-label={title} style={styles.group}>
           <SectionHeading title={title} />
@@ -51,19 +62,12 @@ const NoResults = ({query, onChangeQuery}: Props) => {
           })}
         </View>
       ))}
-      <EmptyState
-        icon="card-search-outline"
-        title="No cards match"
-        hint={
-          groups.length > 0 ? 'Tap a suggestion above.' : 'Check the spelling, or use fewer words.'
-        }
-      />
     </ScrollView>
   );
 };
 
 const useStyles = makeStyles(colors => ({
-  group: {gap: space.s},
+  group: {gap: space.s, marginTop: space.xs},
   offer: {
     ...raised(colors),
     flexDirection: 'row',

@@ -1,5 +1,5 @@
 import type {FlashListRef, ListRenderItem} from '@shopify/flash-list';
-import {memo, useCallback, useLayoutEffect, useRef, type ReactNode} from 'react';
+import {memo, useCallback, useLayoutEffect, useRef, type ReactNode, type RefObject} from 'react';
 import {Platform} from 'react-native';
 import type {SearchHit} from '../../database/search';
 import type {FoundCards} from '../../hooks/useCardSearch';
@@ -12,26 +12,30 @@ const DISMISS = Platform.OS === 'web' ? 'none' : 'on-drag';
 // By position, so that each keystroke refills the rows on screen in place.
 const keyOf = (_: SearchHit, index: number): string => String(index);
 
-export interface RowHandlers {
+export type ResultListRef = FlashListRef<SearchHit>;
+
+export interface ResultListOptions {
   onPress: (card: SearchHit) => void;
   onLongPress?: (card: SearchHit) => void;
   /** A control at the end of each row. */
   renderAction?: (card: SearchHit) => ReactNode;
+  listRef?: RefObject<ResultListRef | null>;
 }
 
-interface Props extends RowHandlers {
+interface Props extends ResultListOptions {
   found: FoundCards;
   onEndNear: () => void;
 }
 
-const ResultList = ({found, onEndNear, onPress, onLongPress, renderAction}: Props) => {
-  const list = useRef<FlashListRef<SearchHit>>(null);
+const ResultList = ({found, onEndNear, onPress, onLongPress, renderAction, listRef}: Props) => {
+  const ownRef = useRef<ResultListRef>(null);
+  const list = listRef ?? ownRef;
   const text = found.query.text ?? '';
   const search = JSON.stringify(found.query);
 
   useLayoutEffect(() => {
     list.current?.scrollToOffset({offset: 0, animated: false});
-  }, [search]);
+  }, [list, search]);
 
   const renderItem: ListRenderItem<SearchHit> = useCallback(
     ({item}) => (

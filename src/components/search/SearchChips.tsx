@@ -1,15 +1,29 @@
 import {memo} from 'react';
 import {searchLabel} from '../../domain/filterWords';
+import type {SearchQuery} from '../../domain/search/query';
+import {FIRST_EXAMPLES} from '../../domain/searchExamples';
 import {changeSearch, replaceSearch, useSearch} from '../../stores/search';
-import {useSearchHistory} from '../../stores/searchHistory';
+import {useSearchHistory, type SavedSearch} from '../../stores/searchHistory';
 import Chip from '../Chip';
 import ChipGroup from '../ChipGroup';
 import Icon from '../Icon';
 import ActiveFilters from './ActiveFilters';
 
 const OF_EACH = 6;
+const LONGEST_NAME = 32;
+const ICONS = {Saved: 'bookmark', Recent: 'history', Try: 'lightbulb-outline'} as const;
 
-/** Under the search box: the filters in force or, before any search, earlier searches. */
+interface Shortcut extends SavedSearch {
+  kind: keyof typeof ICONS;
+}
+
+const shortcutTo = (query: SearchQuery, kind: Shortcut['kind']): Shortcut => ({
+  name: searchLabel(query),
+  query,
+  kind,
+});
+
+/** Under the search box: the filters in force or, before any search, ones to start from. */
 const SearchChips = () => {
   const filters = useSearch(query => query.filters);
   const extras = useSearch(query => query.extras);
@@ -31,24 +45,26 @@ const SearchChips = () => {
       </ActiveFilters>
     );
   }
-  const shortcuts = [
-    ...saved.slice(0, OF_EACH).map(search => ({...search, isSaved: true})),
-    ...recent.slice(0, OF_EACH).map(query => ({name: searchLabel(query), query, isSaved: false})),
+  const earlier = [
+    ...saved.slice(0, OF_EACH).map(search => ({...search, kind: 'Saved' as const})),
+    ...recent.slice(0, OF_EACH).map(query => shortcutTo(query, 'Recent')),
   ];
+  const shortcuts =
+    earlier.length > 0 ? earlier : FIRST_EXAMPLES.map(text => shortcutTo({text}, 'Try'));
   return (
-    shortcuts.length > 0 && (
-      <ChipGroup scrolls>
-        {shortcuts.map(({name, query, isSaved}, index) => (
-          <Chip
-            key={index}
-            label={name}
-            spokenLabel={`${isSaved ? 'Saved' : 'Recent'}: ${name}`}
-            leading={<Icon name={isSaved ? 'bookmark' : 'history'} size={16} />}
-            onPress={() => replaceSearch(query)}
-          />
-        ))}
-      </ChipGroup>
-    )
+    <ChipGroup scrolls>
+      {shortcuts.map(({name, query, kind}, index) => (
+        <Chip
+          key={index}
+          label={
+            name.length > LONGEST_NAME ? `${[...name].slice(0, LONGEST_NAME).join('')}…` : name
+          }
+          spokenLabel={`${kind}: ${name}`}
+          leading={<Icon name={ICONS[kind]} size={16} />}
+          onPress={() => replaceSearch(query)}
+        />
+      ))}
+    </ChipGroup>
   );
 };
 

@@ -1,10 +1,11 @@
-import {useNavigation} from '@react-navigation/native';
-import {useCallback, useState} from 'react';
+import {useNavigation, useScrollToTop} from '@react-navigation/native';
+import {useCallback, useRef, useState} from 'react';
 import {Keyboard, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import CardResults from '../../components/search/CardResults';
 import FiltersButton from '../../components/search/FiltersButton';
 import FiltersSheet from '../../components/search/FiltersSheet';
+import type {ResultListRef} from '../../components/search/ResultList';
 import SampleNotice from '../../components/search/SampleNotice';
 import SearchChips from '../../components/search/SearchChips';
 import SearchTools from '../../components/search/SearchTools';
@@ -49,6 +50,8 @@ const SearchTabScreen = () => {
   const {top} = useSafeAreaInsets();
   const query = useSearch();
   const [isFiltering, setIsFiltering] = useState(false);
+  const list = useRef<ResultListRef>(null);
+  useScrollToTop(list);
 
   const handlePress = useCallback(
     ({id}: CardSummary): void => {
@@ -84,6 +87,7 @@ const SearchTabScreen = () => {
       <SampleNotice />
       <CardResults
         query={query}
+        listRef={list}
         tools={<SearchTools />}
         onPress={handlePress}
         onLongPress={handleLongPress}

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {LEGALITY_STATUSES, STATUS_NAMES} from '../../../domain/legality';
 import {useFormats} from '../../../hooks/useCatalogue';
+import AppText from '../../AppText';
 import Button from '../../Button';
 import Segmented from '../../Segmented';
 import type {PickerProps} from './SetCondition';
@@ -14,12 +15,6 @@ const FormatChips = ({filter, onChange}: PickerProps) => {
   const [showsAll, setShowsAll] = useState(false);
   return (
     <>
-      <Segmented
-        label="Legality status"
-        options={STATUSES}
-        value={filter.status ?? 'legal'}
-        onChange={status => onChange({...filter, status})}
-      />
       <ValueChips
         filter={filter}
         onChange={onChange}
@@ -28,6 +23,15 @@ const FormatChips = ({filter, onChange}: PickerProps) => {
           <Button label="More formats" kind="plain" onPress={() => setShowsAll(true)} />
         )}
       </ValueChips>
+      <AppText variant="label" aria-hidden>
+        Legality status
+      </AppText>
+      <Segmented
+        label="Legality status"
+        options={STATUSES}
+        value={filter.status ?? 'legal'}
+        onChange={status => onChange({...filter, status})}
+      />
     </>
   );
 };

@@ -49,8 +49,7 @@ const NumberCondition = ({draft, onChange}: Props) => {
         ))}
       </ChipGroup>
       <TextField
-        label={isPrice ? 'Price in dollars' : FIELD_NAMES[field]}
-        placeholder="Or type any number"
+        label={isPrice ? 'Or type a price in dollars' : 'Or type a number'}
         value={typed}
         error={problemOf(draft)}
         keyboardType={takesStar(field) ? SIGNED_KEYPAD : 'decimal-pad'}

@@ -19,7 +19,7 @@ const SymbolKey = ({symbol, label, selected, onPress}: Props) => {
       aria-checked={selected}
       onPress={() => onPress()}
       style={[styles.key, selected && styles.selected]}>
-      <GameSymbol symbol={symbol} size={30} />
+      <GameSymbol symbol={symbol} size={34} />
     </Touchable>
   );
 };
