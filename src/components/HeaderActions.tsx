@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useLayoutEffect, type ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
+import {space} from '../theme';
 
 interface Props {
   title?: string;
@@ -21,6 +22,13 @@ const HeaderActions = ({title, children}: Props) => {
   return null;
 };
 
-const styles = StyleSheet.create({row: {flexDirection: 'row', alignItems: 'center'}});
+const styles = StyleSheet.create({
+  // A phone's native header has a margin of its own.
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginRight: Platform.OS === 'web' ? space.s : 0,
+  },
+});
 
 export default HeaderActions;

@@ -23,7 +23,8 @@ export const nameSchema = (what: string, limit: number): z.ZodString =>
     .trim()
     .min(1, `Give the ${what} a name.`)
     .refine(name => [...name].length <= limit, `A ${what} name has at most ${limit} characters.`)
-    .refine(name => !/\p{Cc}/u.test(name), `A ${what} name must be one line of text.`);
+    .refine(name => !/\p{Cc}/u.test(name), `A ${what} name must be one line of text.`)
+    .refine(name => !/[\p{Cs}\uFFFD]/u.test(name), `The name has a character that cannot be read.`);
 
 export const tagNameSchema = nameSchema('tag', 30);
 export const deckNameSchema = nameSchema('deck', 60);

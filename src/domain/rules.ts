@@ -64,6 +64,10 @@ export interface MarkedText {
   hits: Stretch[];
 }
 
+/** An excerpt can begin or end inside a symbol, which could not be drawn. */
+export const withoutCutSymbols = (excerpt: string): string =>
+  excerpt.replace(/^…[^{}\s]*\}/, '…').replace(/\{[^{}\s]*…$/, '…');
+
 /** Takes the hit markers out of a text, and gives where they were. */
 export const readHits = (marked: string): MarkedText => {
   const [lead = '', ...parts] = marked.split(HIT_START);

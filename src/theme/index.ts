@@ -1,20 +1,10 @@
-import {StyleSheet, useColorScheme} from 'react-native';
-import {usePreferences} from '../stores/preferences';
+import {StyleSheet, type ViewStyle} from 'react-native';
+import {radius} from './metrics';
 import {PALETTES, type Palette} from './palettes';
+import {useScheme, type Scheme} from './scheme';
 
 export * from './metrics';
-export type {Palette};
-
-export type Scheme = keyof typeof PALETTES;
-
-export const useScheme = (): Scheme => {
-  const chosen = usePreferences(state => state.appearance);
-  const system = useColorScheme();
-  if (chosen !== 'system') {
-    return chosen;
-  }
-  return system === 'dark' ? 'dark' : 'light';
-};
+export {useScheme, type Palette, type Scheme};
 
 export const useColors = (): Palette => PALETTES[useScheme()];
 
@@ -30,9 +20,8 @@ export const makeStyles = <Styles extends StyleSheet.NamedStyles<Styles>>(
 };
 
 /** A white, shadowed card on the grey page. */
-export const raised = (colors: Palette) =>
-  ({
-    backgroundColor: colors.surface,
-    borderRadius: 12,
-    boxShadow: `0 1px 3px ${colors.shadow}`,
-  }) as const;
+export const raised = (colors: Palette): ViewStyle => ({
+  backgroundColor: colors.surface,
+  borderRadius: radius.card,
+  boxShadow: `0 1px 3px ${colors.shadow}`,
+});

@@ -82,6 +82,12 @@ describeWithRealData('the real rules', () => {
     expect(marked(first.title)).toEqual(['Deathtouch']);
   });
 
+  test('no excerpt is cut inside a symbol', async () => {
+    for (const {excerpt} of await findRules(db, 'mana cost')) {
+      expect(excerpt.text.replace(/\{[^{}]+\}/g, '')).not.toMatch(/[{}]/);
+    }
+  });
+
   test('a phrase with a straight apostrophe finds the curly one', async () => {
     const [hit] = await findRules(db, '"owner\'s graveyard"');
     expect(marked(hit.excerpt)[0]).toBe('owner’s graveyard');

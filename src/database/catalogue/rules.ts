@@ -5,6 +5,7 @@ import {
   RULE_HIT_LIMIT,
   rulesMatchExpression,
   typedRuleNumber,
+  withoutCutSymbols,
   type MarkedText,
   type Rule,
 } from '../../domain/rules';
@@ -63,7 +64,7 @@ interface HitRow {
 const hitOf = ({number, title, excerpt}: HitRow): RuleHit => ({
   number,
   title: readHits(title),
-  excerpt: readHits(excerpt),
+  excerpt: readHits(withoutCutSymbols(excerpt)),
 });
 
 /** The rule with the typed number first, then the best matches: titles count most. */
