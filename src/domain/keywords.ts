@@ -45,7 +45,8 @@ const lowered = (text: string): string =>
 
 /**
  * Where a paragraph uses the terms, each once, the longer of two that overlap. A word within a
- * name is no keyword: neither in the card's own `names`, nor with a capital in mid-sentence.
+ * name is no keyword: neither in the card's own `names`, nor with a capital in mid-sentence,
+ * where only a glossary term such as Treasure has one.
  */
 export const termsIn = (
   paragraph: string,
@@ -65,6 +66,7 @@ export const termsIn = (
       spot =>
         !taken.some(other => overlap(spot, other)) &&
         (paragraph[spot.start] === text[spot.start] ||
+          term.number.startsWith('glossary') ||
           OPENS_A_PHRASE.test(paragraph.slice(0, spot.start))),
     );
     if (place) {

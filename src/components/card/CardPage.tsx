@@ -1,10 +1,11 @@
 import {useDeferredValue, useRef} from 'react';
 import type {ScrollView} from 'react-native';
 import type {CardDetail} from '../../domain/cardDetail';
-import ScrollPage from '../ScrollPage';
-import CardPicture from './CardPicture';
+import {space} from '../../theme';
+import CardPicture, {usePictureHeight} from './CardPicture';
 import CardTitle from './CardTitle';
 import LegalityPanel from './LegalityPanel';
+import NamingPage from './NamingPage';
 import PricesPanel from './PricesPanel';
 import PrintingsPanel from './PrintingsPanel';
 import RulesTextPanel from './RulesTextPanel';
@@ -17,6 +18,7 @@ interface Props {
 
 const CardPage = ({card, onPick}: Props) => {
   const page = useRef<ScrollView>(null);
+  const nameOffset = usePictureHeight() + 2 * space.xxl;
   // What lies below the first screenful is drawn just after it, and does not hold it up.
   const isPainted = useDeferredValue(true, false);
 
@@ -26,7 +28,7 @@ const CardPage = ({card, onPick}: Props) => {
   };
 
   return (
-    <ScrollPage {...{ref: page}} testID="card-page">
+    <NamingPage ref={page} name={card.name} nameOffset={nameOffset} testID="card-page">
       <CardPicture key={card.id} card={card} />
       <CardTitle card={card} />
       <RulesTextPanel card={card} />
@@ -38,7 +40,7 @@ const CardPage = ({card, onPick}: Props) => {
           <RulingsPanel card={card} />
         </>
       )}
-    </ScrollPage>
+    </NamingPage>
   );
 };
 

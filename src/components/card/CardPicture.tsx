@@ -16,6 +16,9 @@ const HEIGHT_SHARE = 0.42;
 const LEAST_HEIGHT = 280;
 const MOST_HEIGHT = 440;
 
+export const usePictureHeight = (): number =>
+  Math.min(MOST_HEIGHT, Math.max(LEAST_HEIGHT, useWindowDimensions().height * HEIGHT_SHARE));
+
 interface Props {
   card: CardDetail;
 }
@@ -28,7 +31,7 @@ const CardPicture = ({card}: Props) => {
   const [isFullScreen, setFullScreen] = useState(false);
   const picture = usePicture(card.id, side);
 
-  const height = Math.min(MOST_HEIGHT, Math.max(LEAST_HEIGHT, screen.height * HEIGHT_SHARE));
+  const height = usePictureHeight();
   const turn = turnOf(card, side);
   const degrees = isTurned ? turn : 0;
 

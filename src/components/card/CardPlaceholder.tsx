@@ -45,7 +45,11 @@ const CardPlaceholder = ({card, side, size, picture: {state, retry}}: Props) => 
   return (
     <View
       testID="card-placeholder"
-      style={[styles.card, size, {borderRadius: size.width * CORNER_SHARE}]}>
+      style={[
+        styles.card,
+        size,
+        {borderRadius: size.width * CORNER_SHARE, borderColor: colors.border},
+      ]}>
       <View style={[styles.frame, {backgroundColor: CARD_COLORS.frames[frame]}]}>
         <View aria-hidden style={styles.plate}>
           <AppText variant="label" numberOfLines={2} style={styles.words} {...ink}>
@@ -95,7 +99,7 @@ const CardPlaceholder = ({card, side, size, picture: {state, retry}}: Props) => 
 const outlined = {borderWidth: 1, borderColor: CARD_COLORS.border};
 
 const styles = StyleSheet.create({
-  card: {padding: 9, paddingBottom: 14, backgroundColor: CARD_COLORS.border},
+  card: {padding: 8, paddingBottom: 13, borderWidth: 1, backgroundColor: CARD_COLORS.border},
   frame: {flex: 1, padding: 5, borderRadius: radius.tag},
   plate: {
     ...outlined,

@@ -6,12 +6,13 @@ import AppText from '../AppText';
 import Panel from '../Panel';
 
 /** Below this width, in the reader's text size, two formats no longer fit side by side. */
-const TWO_COLUMNS_FROM = 360;
+const TWO_COLUMNS_FROM = 375;
 
 interface Props {
   standings: readonly FormatStanding[];
 }
 
+/** Each badge leads its format: after it, a badge would stand nearer to the next column's. */
 const LegalityPanel = ({standings}: Props) => {
   const styles = useStyles();
   const colors = useColors();
@@ -29,9 +30,6 @@ const LegalityPanel = ({standings}: Props) => {
               role="listitem"
               aria-label={`${formatName(format)}: ${words}`}
               style={[styles.cell, column]}>
-              <AppText variant="secondary" tone="text" style={styles.format}>
-                {formatName(format)}
-              </AppText>
               <AppText
                 variant="caption"
                 tone={status ? 'onPale' : 'secondaryText'}
@@ -40,6 +38,9 @@ const LegalityPanel = ({standings}: Props) => {
                   status ? {backgroundColor: colors.legality[status]} : styles.unknown,
                 ]}>
                 {words}
+              </AppText>
+              <AppText variant="secondary" tone="text" style={styles.format}>
+                {formatName(format)}
               </AppText>
             </View>
           );
@@ -51,8 +52,8 @@ const LegalityPanel = ({standings}: Props) => {
 
 const useStyles = makeStyles(colors => ({
   grid: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between'},
-  cell: {flexDirection: 'row', alignItems: 'center', gap: 2, minHeight: 34},
-  half: {width: '48%'},
+  cell: {flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 34},
+  half: {width: '49%'},
   whole: {width: '100%'},
   format: {flex: 1, fontSize: 13},
   badge: {

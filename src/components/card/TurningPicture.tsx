@@ -29,7 +29,8 @@ const TurningPicture = ({uri, name, room, degrees, onBroken}: Props) => {
     <Animated.View testID="card-picture" style={[upright, turned]}>
       <Image
         source={{uri}}
-        alt={name}
+        accessible
+        aria-label={name}
         resizeMode="contain"
         // Android would decode it at the view's size, which blurs once it is zoomed.
         resizeMethod="none"

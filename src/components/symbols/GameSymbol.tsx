@@ -1,5 +1,4 @@
 import {memo} from 'react';
-import {Platform} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import outlines from '../../assets/generated/gameOutlines';
 import {GLYPH_GRID, lookOf, type SymbolLook} from '../../domain/symbolLooks';
@@ -78,7 +77,6 @@ const GameSymbol = ({symbol, size = 18}: Props) => {
     <Svg
       role="img"
       aria-label={look.words}
-      accessible={Platform.OS === 'web' ? undefined : true}
       pointerEvents="none"
       width={size * look.aspect}
       height={size}

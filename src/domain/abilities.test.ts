@@ -1,0 +1,77 @@
+import {abilitiesOf, cornerOf} from './abilities';
+import {termsOf} from './keywords';
+
+const SECTIONS = [
+  'Flying',
+  'Flash',
+  'Storm',
+  'First Strike',
+  'Cycling',
+  'Landwalk',
+  'Daybound and Nightbound',
+  'Destroy',
+  'Manifest',
+  'Manifest Dread',
+].map(title => ({title, number: `rule ${title}`}));
+const GLOSSARY = ['Ability Word', 'Treasure'].map(title => ({title, number: `glossary:${title}`}));
+
+const face = (oracleText: string, name = 'Test Subject') => ({
+  name,
+  manaCost: '',
+  typeLine: 'Creature',
+  oracleText,
+});
+
+const read = (text: string, keywords: string[] = [], name?: string) =>
+  abilitiesOf(face(text, name), termsOf(text, keywords, SECTIONS, GLOSSARY));
+
+const links = (...card: Parameters<typeof read>) =>
+  read(...card).flatMap(({text, links: found}) =>
+    found.map(({start, end, term}) => `${text.slice(start, end)} > ${term.number}`),
+  );
+
+test('loyalty costs leave the text of their abilities', () => {
+  expect(read('+1: Draw.\n−X: Mill.\n0: Wait.\n{T}: Add {G}.')).toMatchObject([
+    {loyaltyCost: '+1', text: 'Draw.'},
+    {loyaltyCost: '−X', text: 'Mill.'},
+    {loyaltyCost: '0', text: 'Wait.'},
+    {loyaltyCost: undefined, text: '{T}: Add {G}.'},
+  ]);
+});
+
+test('reminder text and ability words are italic', () => {
+  const [{text, italics}] = read('Landfall — Draw. (Once (only) a turn.) Discard.', ['Landfall']);
+  expect(italics.map(({start, end}) => text.slice(start, end))).toEqual([
+    '(Once (only) a turn.)',
+    'Landfall',
+  ]);
+});
+
+test.each([
+  ['Flying, first strike', [], ['Flying > rule Flying', 'first strike > rule First Strike']],
+  ['Target creature gains flying.', [], ['flying > rule Flying']],
+  ['Nightbound', [], ['Nightbound > rule Daybound and Nightbound']],
+  ['Forestcycling {2}', ['Forestcycling', 'Cycling'], ['Forestcycling > rule Cycling']],
+  ['It gains islandwalk.', [], ['islandwalk > rule Landwalk']],
+  ['Manifest dread.', [], ['Manifest dread > rule Manifest Dread']],
+  ['Raid — Draw a card.', ['Raid'], ['Raid > glossary:Ability Word']],
+  ['Create a Treasure token.', ['Treasure'], ['Treasure > glossary:Treasure']],
+  ['Destroy it. (It has flying.)', [], []],
+  ['Flashback {1}', [], []],
+  ['Search for a card named Storm Crow.', [], []],
+])('links in "%s"', (text, keywords, expected) => {
+  expect(links(text, keywords)).toEqual(expected);
+});
+
+test("a word of the card's own name is not a keyword", () => {
+  expect(links('Flash of Frost deals 2 damage.\nStorm', [], 'Flash of Frost')).toEqual([
+    'Storm > rule Storm',
+  ]);
+});
+
+test('the corner holds power and toughness, loyalty or defence, and 0 is a value', () => {
+  expect(cornerOf({...face(''), power: '0', toughness: '1+*'})?.value).toBe('0/1+*');
+  expect(cornerOf({...face(''), loyalty: 'X'})).toEqual({label: 'Loyalty', value: 'X'});
+  expect(cornerOf({...face(''), defense: '5'})).toEqual({label: 'Defence', value: '5'});
+  expect(cornerOf(face(''))).toBeNull();
+});
