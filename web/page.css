@@ -20,3 +20,9 @@ body,
 #root div[style*='overflow: hidden'] {
   overflow: clip !important;
 }
+
+/* A covered screen keeps its layout: a list that measures itself as empty loses its place. */
+#root div[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
