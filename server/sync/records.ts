@@ -2,7 +2,6 @@ import {randomUUID} from 'node:crypto';
 import {
   lookupKeyOf,
   pageOf,
-  PULL_PAGE_SIZE,
   type Held,
   type RecordSource,
 } from '../../src/domain/sync/ledger';
@@ -10,6 +9,8 @@ import {mergePush} from '../../src/domain/sync/merge';
 import type {Kind, PullReply, Rejection} from '../../src/domain/sync/wire';
 import {signedOut} from '../accounts/sessions';
 import type {Store, Tables} from '../store/tables';
+
+const PULL_PAGE_SIZE = 2000;
 
 /** Keeps a statement well under both databases' limits on parameters. */
 const ROWS_PER_STATEMENT = 500;
@@ -118,5 +119,6 @@ export const pullRecords = async (
   return pageOf(
     rows.map(row => ({record: heldIn(row), position: row.position})),
     since,
+    PULL_PAGE_SIZE,
   );
 };

@@ -46,7 +46,7 @@ const recordsOf = (user: User): RecordSource => {
  * cards, so a shared wishlist lists ids and no prices. Set `delayMs` to slow it, and `failWith` to
  * a status, or to 'network' for no answer at all.
  */
-export const createStandIn = ({now = Date.now, recordLimit = 1_000_000} = {}) => {
+export const createStandIn = ({now = Date.now, recordLimit = 1_000_000, pageSize = 2000} = {}) => {
   const controls = {delayMs: 0, failWith: null as number | 'network' | null};
   const users = new Set<User>();
   const sessions = new Map<string, User>();
@@ -91,7 +91,7 @@ export const createStandIn = ({now = Date.now, recordLimit = 1_000_000} = {}) =>
     const {since} = pullQuerySchema.parse(query);
     const writes = [...user.writes.values()].filter(write => write.position > since);
     writes.sort((a, b) => a.position - b.position);
-    return [200, pageOf(writes, since)];
+    return [200, pageOf(writes, since, pageSize)];
   };
 
   const liveWishlist = async (user: User, id: string) =>

@@ -75,11 +75,9 @@ export const asPulled = (record: Held): WireRecord => ({
   data: record.data ?? {},
 });
 
-export const PULL_PAGE_SIZE = 2000;
-
-/** A pull's reply, from up to one more than a page of the writes after `since`, in order. */
-export const pageOf = (writes: readonly Write[], since: number): PullReply => {
-  const page = writes.slice(0, PULL_PAGE_SIZE);
+/** A pull's reply, from the writes after `since`, in order: at least one more than a page of them. */
+export const pageOf = (writes: readonly Write[], since: number, size: number): PullReply => {
+  const page = writes.slice(0, size);
   return {
     records: page.map(({record}) => asPulled(record)),
     lastPulledAt: new Date(page[page.length - 1]?.position ?? since).toISOString(),

@@ -1,0 +1,139 @@
+import {QUEUE_START, readBatch} from '../../../src/database/sync/records';
+import {readSyncState} from '../../../src/database/sync/state';
+import {Refusal} from '../../../src/domain/errors';
+import type {WireRecord} from '../../../src/domain/sync/wire';
+import {startSyncEngine} from '../../../src/services/sync/engine';
+import {transportOver, type SyncTransport} from '../../../src/services/sync/transport';
+import {signIn, type Sent} from '../apiClient';
+import {databaseOwnedBy, everyRow, manualClock, settle} from '../device';
+import {createStandIn} from '../standIn';
+import {chanceFrom} from './chance';
+import {EDITS, type Editor} from './edits';
+
+const DAY_MS = 24 * 3_600_000;
+const STEPS = 150;
+/** Small, so that a device often holds only part of a merge. */
+const PAGE_SIZE = 4;
+
+/** A request on its way to the server, or its reply on the way back. */
+interface Packet {
+  arrive(): Promise<void>;
+  lose(): void;
+}
+
+/** Three devices edit and sync one account over a bad network, which then mends. */
+export const simulate = async (seed: number) => {
+  const chance = chanceFrom(seed);
+  const clock = manualClock(Date.UTC(2026, 0, 15));
+  const {client} = createStandIn({now: clock.now, pageSize: PAGE_SIZE});
+  const user = await signIn(client);
+  const server = transportOver(client);
+  /** Every version that any device wrote. */
+  const written = new Map<string, WireRecord>();
+  const seenIds = new Set<string>();
+  /** The sums that the server made, as a device first saw each. */
+  const madeByServer = new Map<string, Sent>();
+  const packets: Packet[] = [];
+
+  const travel = <Reply>(call: () => Promise<Reply>, isListening: () => boolean) =>
+    new Promise<Reply>((resolve, reject) => {
+      const lose = () => reject(new Error('Lost'));
+      const arrive = async () => {
+        const reply = await call();
+        packets.push({arrive: async () => (isListening() ? resolve(reply) : lose()), lose});
+      };
+      packets.push({arrive, lose});
+      if (chance.below(5) === 0) {
+        // A second copy, which may turn up much later.
+        packets.push({arrive: async () => void (await call()), lose: () => undefined});
+      }
+    });
+
+  const openDevice = async () => {
+    const skew = chance.pick([0, 0, DAY_MS, -DAY_MS])!;
+    const db = await databaseOwnedBy(user.userId, () => clock.now() + skew);
+    const boot = () => {
+      let isRunning = true;
+      const transport: SyncTransport = {
+        push: (...args) =>
+          travel(
+            () => server.push(...args),
+            () => isRunning,
+          ),
+        pull: async (...args) => {
+          const reply = await travel(
+            () => server.pull(...args),
+            () => isRunning,
+          );
+          for (const record of reply.records.filter(({id}) => !seenIds.has(id))) {
+            seenIds.add(record.id);
+            madeByServer.set(record.id, record as Sent);
+          }
+          return reply;
+        },
+      };
+      const engine = startSyncEngine({db, transport, clock, session: () => user, onStatus() {}});
+      const kill = () => {
+        isRunning = false;
+        engine.stop();
+      };
+      return {syncNow: engine.syncNow, kill};
+    };
+    return {db, boot, app: boot(), editor: {chance, undoable: null} as Editor};
+  };
+  const devices = [await openDevice(), await openDevice(), await openDevice()];
+
+  const edit = async ({db, editor}: (typeof devices)[number]) => {
+    await db
+      .write(tx => chance.pick(EDITS)!(tx, editor))
+      .catch(error => (error instanceof Refusal ? undefined : Promise.reject(error)));
+    for (const record of (await readBatch(db, QUEUE_START)).records) {
+      seenIds.add(record.id);
+      written.set(JSON.stringify(record), record);
+    }
+  };
+  const takePacket = () => packets.splice(chance.below(packets.length || 1), 1)[0];
+
+  for (let step = 0; step < STEPS; step++) {
+    const device = chance.pick(devices)!;
+    const roll = chance.below(100);
+    if (roll < 30) {
+      await edit(device);
+    } else if (roll < 40) {
+      void device.app.syncNow();
+    } else if (roll < 42) {
+      device.app.kill();
+      device.app = device.boot();
+    } else if (roll < 47) {
+      takePacket()?.lose();
+    } else {
+      for (let burst = 0; burst < 4; burst++) {
+        await takePacket()?.arrive();
+        await settle();
+      }
+    }
+    await clock.advance(chance.pick([0, 0, 1, 700])!);
+  }
+
+  for (let round = 0; round < 2; round++) {
+    devices.forEach(device => device.app.syncNow());
+    for (await settle(); packets.length > 0; await settle()) {
+      await takePacket()!.arrive();
+    }
+  }
+
+  const outcome = {
+    written: [...written.values()] as Sent[],
+    madeByServer,
+    cloud: (await user.pull()).records,
+    rows: await Promise.all(devices.map(({db}) => everyRow(db))),
+    pending: await Promise.all(devices.map(async ({db}) => (await readSyncState(db)).pendingCount)),
+  };
+  for (const {app, db} of devices) {
+    app.kill();
+    await db.close();
+  }
+  return outcome;
+};
+
+export type Outcome = Awaited<ReturnType<typeof simulate>>;
