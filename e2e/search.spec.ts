@@ -134,7 +134,7 @@ test('sorts in both directions', async ({page}) => {
   await changeSort(page, 'Mana value', 'Highest first');
   await expectFirstRow(page, 'Emrakul, the Aeons Torn');
   await changeSort(page, 'Name', 'Z to A');
-  await expect.poll(async () => (await visibleRows(page))[0]).toMatch(/^Z/);
+  await expect.poll(async () => (await visibleRows(page))[0]).toMatch(/^Ulamog/);
   await changeSort(page, 'Price', 'Priciest first');
   await expect
     .poll(async () => {

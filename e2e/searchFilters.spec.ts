@@ -32,7 +32,7 @@ const expectToApply = async (page: Page, ...filters: Filter[]) => {
   await expect(resultCount(page)).toHaveText(cards);
 };
 
-const pickTyped = async (field: Locator, typed: string, choice: string | RegExp) => {
+const pickTyped = async (field: Locator, typed: string, choice: string) => {
   await field.getByRole('textbox').last().fill(typed);
   await button(field, choice).first().tap();
 };
@@ -173,11 +173,7 @@ test('a format is filtered by its status', async ({page}) => {
 });
 
 test('set, rarity, keyword and colour combine', async ({page}) => {
-  await pickTyped(
-    await openField(sheet, 'Set'),
-    'neon dyn',
-    /^Choose Kamigawa: Neon Dynasty\W+NEO/,
-  );
+  await pickTyped(await openField(sheet, 'Set'), 'neon dyn', 'Choose Kamigawa: Neon Dynasty');
   await tick(await openField(sheet, 'Rarity'), 'Rare', 'Mythic');
   await pickTyped(await openField(sheet, 'Keywords'), 'ninj', 'Choose Ninjutsu');
   const color = await openField(sheet, 'Colour');

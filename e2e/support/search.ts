@@ -7,7 +7,9 @@ export const resultCount = (page: Page) => page.getByTestId('result-count');
 
 /** The row of the card with this name. */
 export const resultRow = (page: Page, name: string) =>
-  page.getByTestId('result').filter({has: page.getByText(name, {exact: true})});
+  page
+    .getByTestId('result')
+    .filter({has: page.locator(`[aria-label^=${JSON.stringify(`${name}, `)}]`)});
 
 /** What the rows on screen say ("name, type line, set"), top first. The list recycles its rows. */
 export const visibleRows = (page: Page) =>

@@ -1,12 +1,10 @@
 import {
   keepPreviousData,
   useInfiniteQuery,
-  useQuery,
   type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import {useCallback, useEffect, useMemo, useState} from 'react';
-import type {Database} from '../database/connection';
 import {
   countCards,
   findCards,
@@ -18,8 +16,8 @@ import {
 import type {SearchQuery} from '../domain/search/query';
 import {parseTerms} from '../domain/search/terms';
 import {findWaysOut, type WaysOut} from '../services/searchAdvice';
-import {appDatabase} from '../services/startup';
 import {LOCAL_QUERY} from './queries';
+import {inTurn, useLiveRead} from './useLiveRead';
 
 export type SuggestedField = Parameters<typeof suggestValues>[1];
 
@@ -36,31 +34,6 @@ const keyOf = (kind: string, query: SearchQuery): QueryKey => {
   );
   return [readsCollection ? 'user' : 'catalogue', 'search', kind, query];
 };
-
-/**
- * The database, once it is free. react-query aborts a read that a later keystroke has replaced,
- * so such reads leave the queue here without running.
- */
-const inTurn = async (signal: AbortSignal): Promise<Database> => {
-  const db = appDatabase();
-  await db.read(async () => undefined);
-  if (signal.aborted) {
-    throw new Error('A newer search replaced this one.');
-  }
-  return db;
-};
-
-/** A read that follows typing: the last answer stays until the next, and only the newest runs. */
-const useLiveRead = <Result>(
-  queryKey: QueryKey,
-  read: (db: Database) => Promise<Result>,
-): UseQueryResult<Result> =>
-  useQuery({
-    ...LOCAL_QUERY,
-    queryKey,
-    queryFn: async ({signal}) => read(await inTurn(signal)),
-    placeholderData: keepPreviousData,
-  });
 
 export interface FoundCards {
   /** The search that these rows answer, which can be a keystroke behind the one asked for. */

@@ -2,7 +2,7 @@ import {create} from 'zustand';
 import {persist} from 'zustand/middleware';
 import {Refusal} from '../domain/errors';
 import {searchLabel} from '../domain/filterWords';
-import {accepted, deckNameSchema} from '../domain/records';
+import {accepted, nameSchema} from '../domain/records';
 import type {SearchQuery} from '../domain/search/query';
 import {keptAs} from './persistence';
 
@@ -11,7 +11,7 @@ const SAVED_LIMIT = 200;
 /** Longer text was pasted by mistake, and nobody wants it back. */
 const RECENT_TEXT_LIMIT = 500;
 
-export const searchNameSchema = deckNameSchema;
+export const searchNameSchema = nameSchema('search', 60);
 
 export interface SavedSearch {
   name: string;

@@ -1,5 +1,5 @@
 import type {FlashListRef, ListRenderItem} from '@shopify/flash-list';
-import {memo, useCallback, useLayoutEffect, useRef, type ReactNode, type RefObject} from 'react';
+import {memo, useCallback, type ReactNode, type RefObject} from 'react';
 import {Platform} from 'react-native';
 import type {SearchHit} from '../../database/search';
 import type {FoundCards} from '../../hooks/useCardSearch';
@@ -28,14 +28,7 @@ interface Props extends ResultListOptions {
 }
 
 const ResultList = ({found, onEndNear, onPress, onLongPress, renderAction, listRef}: Props) => {
-  const ownRef = useRef<ResultListRef>(null);
-  const list = listRef ?? ownRef;
   const text = found.query.text ?? '';
-  const search = JSON.stringify(found.query);
-
-  useLayoutEffect(() => {
-    list.current?.scrollToOffset({offset: 0, animated: false});
-  }, [list, search]);
 
   const renderItem: ListRenderItem<SearchHit> = useCallback(
     ({item}) => (
@@ -52,7 +45,8 @@ const ResultList = ({found, onEndNear, onPress, onLongPress, renderAction, listR
 
   return (
     <CardStack
-      ref={list}
+      ref={listRef}
+      scrollKey={JSON.stringify(found.query)}
       testID="results"
       data={found.rows}
       renderItem={renderItem}

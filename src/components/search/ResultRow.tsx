@@ -52,7 +52,7 @@ const ResultRow = ({card, text, onPress, onLongPress, action}: Props) => {
               style={styles.match}
             />
           )}
-          <OwnedLine oracleId={card.oracleId} />
+          <OwnedLine oracleId={card.oracleId} tagLimit={3} />
         </CardFacts>
       </Touchable>
       {action && <View style={styles.action}>{action}</View>}

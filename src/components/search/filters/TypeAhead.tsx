@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {View} from 'react-native';
 import {messageOf} from '../../../domain/errors';
 import {toggleValue} from '../../../domain/filterDraft';
+import {valueName} from '../../../domain/filterWords';
 import {useValueSuggestions, type SuggestedField} from '../../../hooks/useCardSearch';
 import {makeStyles, space} from '../../../theme';
 import AppText from '../../AppText';
@@ -67,6 +68,7 @@ const TypeAhead = ({field, filter, onChange}: Props) => {
           <AppText numberOfLines={2} style={styles.label}>
             {label}
           </AppText>
+          {field === 'set' && <AppText variant="secondary">{valueName(field, value)}</AppText>}
           <Icon name={filter.values.includes(value) ? 'check' : 'plus'} size={20} tone="accent" />
         </Touchable>
       ))}

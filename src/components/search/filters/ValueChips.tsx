@@ -9,11 +9,12 @@ import type {PickerProps} from './SetCondition';
 interface Props extends PickerProps {
   /** Chosen values that are not among these follow them. */
   offered: readonly string[];
+  leadingOf?: (value: string) => ReactNode;
   /** More chips, at the end. */
   children?: ReactNode;
 }
 
-const ValueChips = ({filter, onChange, offered, children}: Props) => (
+const ValueChips = ({filter, onChange, offered, leadingOf, children}: Props) => (
   <ChipGroup>
     {[...new Set([...offered, ...filter.values])].map(value => {
       const isChosen = filter.values.includes(value);
@@ -22,6 +23,7 @@ const ValueChips = ({filter, onChange, offered, children}: Props) => (
         <Chip
           key={value}
           label={filter.field === 'rarity' ? sentenceCase(name) : name}
+          leading={leadingOf?.(value)}
           selected={isChosen}
           fill={isChosen && filter.mode === 'exclude' ? 'danger' : undefined}
           onPress={() => onChange(toggleValue(filter, value))}
