@@ -20,7 +20,8 @@ const chooseFile = async (page: Page, name: string, buffer: Buffer) => {
   await (await chooser).setFiles({name, mimeType: 'text/csv', buffer});
 };
 
-const openExport = async (page: Page, format: string) => {
+const openExport = async (page: Page, menu: string, format: string) => {
+  await button(page, menu).tap();
   await button(page, /^Export/).tap();
   await page.getByRole('radio', {name: format}).tap();
 };
@@ -124,10 +125,13 @@ test('an Arena deck goes from the clipboard to a deck and back', async ({page}) 
   await button(page, 'Paste').tap();
   await button(page, 'Preview').tap();
   await expect(page.getByRole('textbox', {name: 'Deck name'})).toHaveValue('Tempo');
+  await button(page, 'Format: Casual').tap();
+  await page.getByRole('checkbox', {name: 'Modern'}).tap();
   await button(page, 'Confirm').tap();
 
+  await expect(page.getByTestId(/^count of Opt/)).toHaveText('4');
   await page.evaluate(() => navigator.clipboard.writeText(''));
-  await openExport(page, 'Arena');
+  await openExport(page, 'Stats and export', 'Arena');
   await button(page, 'Copy').tap();
   await expect(page.getByText('Copied 6 cards')).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(list);
@@ -142,7 +146,7 @@ test('a large collection is imported, exported and read back whole', async ({pag
   await button(page, 'Confirm').tap();
   await expect(page.getByText(/^Imported/)).toBeVisible();
 
-  await openExport(page, 'CSV');
+  await openExport(page, 'Add, import or export', 'CSV');
   const {name, bytes} = await sharedFile(page);
   expect(name).toBe('collection.csv');
   expect(String(bytes)).toContain('EDH | Tameshi');

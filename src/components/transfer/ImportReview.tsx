@@ -15,10 +15,9 @@ import AppText from '../AppText';
 import BottomBar from '../BottomBar';
 import Button from '../Button';
 import CardStack from '../CardStack';
-import FormatPicker from '../decks/FormatPicker';
+import HeaderActions from '../HeaderActions';
 import Notice from '../Notice';
-import Panel from '../Panel';
-import TextField from '../TextField';
+import DeckFields from './DeckFields';
 import LineEditor from './LineEditor';
 import ReviewCounts, {type LineGroup} from './ReviewCounts';
 import ReviewRow from './ReviewRow';
@@ -40,8 +39,7 @@ const rowType = ({row, problem}: ReviewedLine): string =>
 
 const ImportReview = ({target, preview, onStartOver, onImported}: Props) => {
   const [lines, setLines] = useState(preview.lines);
-  const [name, setName] = useState(preview.title ?? 'Imported deck');
-  const [format, setFormat] = useState(CASUAL);
+  const [deck, setDeck] = useState({name: preview.title ?? 'Imported deck', format: CASUAL});
   const [chosenGroup, setChosenGroup] = useState<LineGroup | null>(null);
   const [editing, setEditing] = useState<ReviewedLine | null>(null);
   const [isSaving, setIsSaving] = useState(false);
@@ -55,7 +53,7 @@ const ImportReview = ({target, preview, onStartOver, onImported}: Props) => {
     () => (group ? review[group] : review.unmatched.concat(review.matched, review.skipped)),
     [review, group],
   );
-  const nameProblem = target === 'deck' ? problemWith(deckNameSchema, name) : null;
+  const nameProblem = target === 'deck' ? problemWith(deckNameSchema, deck.name) : null;
 
   const handleCorrect = useCallback(
     (correction: Correction): void => setLines(current => corrected(current, correction)),
@@ -79,7 +77,7 @@ const ImportReview = ({target, preview, onStartOver, onImported}: Props) => {
     setIsSaving(true);
     const isSaved = await attempt(async () => {
       if (target === 'deck') {
-        onImported({copies, deckId: await importDeck({name, format}, matched)});
+        onImported({copies, deckId: await importDeck(deck, matched)});
       } else {
         await importCopies(matched);
         onImported({copies});
@@ -97,10 +95,7 @@ const ImportReview = ({target, preview, onStartOver, onImported}: Props) => {
   const header = (
     <View style={styles.header}>
       {target === 'deck' && group === null && (
-        <Panel>
-          <TextField label="Deck name" value={name} error={nameProblem} onChangeText={setName} />
-          <FormatPicker value={format} onChange={setFormat} />
-        </Panel>
+        <DeckFields value={deck} nameProblem={nameProblem} onChange={setDeck} />
       )}
       {preview.unusedColumns.length > 0 && group === null && (
         <Notice text={`Columns that are not kept: ${listInWords(preview.unusedColumns)}.`} />
@@ -117,6 +112,9 @@ const ImportReview = ({target, preview, onStartOver, onImported}: Props) => {
 
   return (
     <>
+      <HeaderActions>
+        <Button label="Change list" kind="plain" disabled={isSaving} onPress={handleStartOver} />
+      </HeaderActions>
       <ReviewCounts review={review} chosen={group} onChoose={setChosenGroup} />
       <CardStack
         key={group}
@@ -130,7 +128,6 @@ const ImportReview = ({target, preview, onStartOver, onImported}: Props) => {
         <AppText variant="secondary" aria-live="polite" style={styles.status}>
           {obstacle ?? `${countOf(copies, 'card')} will go into ${destination}.`}
         </AppText>
-        <Button label="Change list" kind="plain" disabled={isSaving} onPress={handleStartOver} />
         {unmatched.length > 0 && (
           <Button
             label="Skip all"

@@ -80,7 +80,9 @@ const ImportSourceForm = ({target, text, failure, onChangeTarget, onChangeText, 
       {failure !== undefined && <Notice tone="danger" text={failure} />}
       <TextField
         label="Card list"
-        placeholder={'4 Lightning Bolt\n2 Opt (XLN) 65\n\nSideboard\n3 Negate'}
+        placeholder={
+          'Paste or type a list, such as:\n\n4 Lightning Bolt\n2 Opt (XLN) 65\n\nSideboard\n3 Negate'
+        }
         value={text}
         onChangeText={onChangeText}
         multiline

@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {CONDITION_NAMES} from '../../domain/collection';
 import type {Correction} from '../../domain/lists/corrections';
 import type {Match} from '../../domain/lists/matching';
 import {labelOf, type Problem, type ReviewedLine} from '../../domain/lists/review';
@@ -80,7 +81,7 @@ const LineEditor = ({line: {row, match, index, problem}, onCorrect, onClosed}: P
           title="Which condition is this?"
           note={appliesToAll}
           choices={CONDITIONS.map(condition => ({
-            title: condition,
+            title: CONDITION_NAMES[condition],
             onPress: finishing({kind: 'condition', value, condition}),
           }))}
           onCancelled={onClosed}

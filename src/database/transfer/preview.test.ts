@@ -212,7 +212,7 @@ describe('export, then import', () => {
       fc.string({unit: 'grapheme', minLength: 1, maxLength: 5}),
     )
     .map(name => name.trim())
-    .filter(name => problemWith(tagNameSchema, name) === null && !name.includes('\uFFFD'));
+    .filter(name => problemWith(tagNameSchema, name) === null);
 
   /** Read from the tables themselves, so that it does not share a fault with the export. */
   const collectionIn = async (source: Database) => {
