@@ -1,7 +1,8 @@
 import {distance} from 'fastest-levenshtein';
 import {FACE_SEPARATOR} from '../../domain/card';
 import {nameKey} from '../../domain/folding';
-import {type Match, withTerm} from '../../domain/search/match';
+import {KeySet} from '../../domain/search/keySet';
+import {withTerm} from '../../domain/search/match';
 import {pageByRank} from '../../domain/search/ordering';
 import {parseTerms} from '../../domain/search/terms';
 import {INSIDE_NAME_LENGTH} from '../../domain/search/words';
@@ -11,7 +12,9 @@ import {openIndex, type SearchIndex} from './openIndex';
 import {wordInName} from './text';
 
 const NAMES_OFFERED = 5;
-const CANDIDATES = 150;
+const CANDIDATES = 100;
+/** Of the text's pieces, which a name must have to be considered. */
+const LEAST_SHARE = 0.25;
 /** Above the longest name ever printed. */
 const LONGEST_TEXT = 160;
 /** A piece that a name shares with the text counts for this many letters of unequal length. */
@@ -28,20 +31,14 @@ const piecesOf = (word: string): string[] => [
 
 const likeliestCards = async (index: SearchIndex, key: string): Promise<number[]> => {
   const pieces = [...new Set(key.split(' ').flatMap(piecesOf))];
-  const sets = await evaluate(index.sql, index.lastCard, [
+  const [extras, ...sets] = await evaluate(index.sql, index.lastCard, [
     withTerm('extra', 1),
     ...pieces.map(wordInName),
-  ] as Match[]);
-  const extras = sets.shift()!;
-  const shared = new Uint8Array(index.lastCard + 1);
-  const candidates: number[] = [];
-  for (const set of sets) {
-    for (const card of set.drop(extras).keys()) {
-      if (shared[card]!++ === 0) {
-        candidates.push(card);
-      }
-    }
-  }
+  ]);
+  const shared = new Int32Array(index.lastCard + 1);
+  const cards = KeySet.full(index.lastCard).drop(extras);
+  sets.forEach(set => set.tally(shared));
+  const candidates = cards.keepBetween(shared, pieces.length * LEAST_SHARE, Infinity).keys();
   const {nameLength} = index.columns;
   // Capped, since the text may be one face of a name, or only its beginning.
   const rankOf = (card: number): number =>
@@ -52,7 +49,7 @@ const likeliestCards = async (index: SearchIndex, key: string): Promise<number[]
 
 /** Typing slips between the text and a name. Matching only some of its words costs half a slip. */
 const slipsFrom = (key: string, name: string): number => {
-  const wholes = [name, ...name.split(FACE_SEPARATOR)].map(nameKey);
+  const wholes = [...new Set([name, ...name.split(FACE_SEPARATOR)])].map(nameKey);
   const words = wholes[0]!.split(' ');
   const span = key.split(' ').length;
   const parts = words.map((_, at) => words.slice(at, at + span).join(' '));

@@ -1,7 +1,7 @@
 import {nameKey} from '../../domain/folding';
 import type {KeySet} from '../../domain/search/keySet';
 import {type Match, withPrefix, withTerm} from '../../domain/search/match';
-import {INSIDE_NAME_LENGTH, type Phrase} from '../../domain/search/words';
+import {hasOpenEnd, INSIDE_NAME_LENGTH, type Phrase} from '../../domain/search/words';
 import {NAME_KINDS} from '../catalogue/schema';
 import {keysIn, PAST_ANY_ENDING} from './lookups';
 import type {SearchIndex} from './openIndex';
@@ -13,18 +13,26 @@ export const wordInName = (word: string): Match =>
 
 export const wordInRules = (word: string): Match => withPrefix('rulesWord', word);
 
+/** FTS5 reads a list per word before it compares any, so a long phrase is tried a piece at a time. */
+const FIRST_PIECE = 8;
+
 export const cardsWithPhrase = async (
   {sql, lastCard}: SearchIndex,
   place: 'name' | 'rules',
   phrase: Phrase,
 ): Promise<KeySet> => {
   const table = `search_${place}_phrases`;
-  // Words hold no quotation marks, so nothing in them can leave the FTS5 string.
-  const row = await sql.first<{cards: string}>(
-    `SELECT json_group_array(rowid) AS cards FROM cat.${table} WHERE ${table} MATCH ?`,
-    [`"${phrase.join(' ')}" *`],
-  );
-  return keysIn(row!.cards, lastCard);
+  for (let length = FIRST_PIECE; ; length *= 2) {
+    const isWhole = length >= phrase.length;
+    // Words hold no quotation marks, so nothing in them can leave the FTS5 string.
+    const row = await sql.first<{cards: string}>(
+      `SELECT json_group_array(rowid) AS cards FROM cat.${table} WHERE ${table} MATCH ?`,
+      [`"${phrase.slice(0, length).join(' ')}"${isWhole && hasOpenEnd(phrase) ? ' *' : ''}`],
+    );
+    if (isWhole || row!.cards === '[]') {
+      return keysIn(row!.cards, lastCard);
+    }
+  }
 };
 
 /** Best first: the cards of that very name, those with such a face or printed name, and those that start so. */

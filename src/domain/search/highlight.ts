@@ -1,5 +1,6 @@
 import {parseTerms} from './terms';
 import {
+  hasOpenEnd,
   INSIDE_NAME_LENGTH,
   type Phrase,
   phrasesOf,
@@ -23,7 +24,7 @@ const standsAt = (phrase: Phrase, words: readonly string[], at: number): boolean
   phrase.length === 1
     ? spellingsOf(words[at]!).some(spelling => spelling.startsWith(phrase[0]!))
     : phrase.every((word, offset) =>
-        offset === phrase.length - 1
+        offset === phrase.length - 1 && hasOpenEnd(phrase)
           ? words[at + offset]?.startsWith(word)
           : words[at + offset] === word,
       );

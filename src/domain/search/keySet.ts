@@ -4,6 +4,8 @@ const bitsIn = (word: number): number => {
   return Math.imul((nibbles + (nibbles >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24;
 };
 
+const lowestBit = (word: number): number => 31 - Math.clz32(word & -word);
+
 /**
  * A set of card keys or of printing keys, from 1 to `lastKey`, at one bit each. Combining two
  * takes a step per 32 keys, which is quick even without a JIT. `add…`, `keep` and `drop` change
@@ -131,6 +133,16 @@ export class KeySet {
     return result;
   }
 
+  /** Adds one to the count of each of these keys. */
+  tally(counts: Int32Array): void {
+    const {words} = this;
+    for (let at = 0, end = words.length; at < end; at++) {
+      for (let rest = words[at]!; rest !== 0; rest &= rest - 1) {
+        counts[at * 32 + lowestBit(rest)]!++;
+      }
+    }
+  }
+
   copy(): KeySet {
     const copy = new KeySet(this.lastKey);
     copy.words.set(this.words);
@@ -163,7 +175,7 @@ export class KeySet {
       }
       rest = words[at]!;
     }
-    return at * 32 + 31 - Math.clz32(rest & -rest);
+    return at * 32 + lowestBit(rest);
   }
 
   /** Up to `limit` keys in ascending order, after the first `offset`. */

@@ -2,7 +2,7 @@ import {COLOR_NAMES, RARITIES} from '../card';
 import type {LegalityStatus} from '../legality';
 import {typeWords} from '../typeLine';
 import type {TermFilter, NumberField, SetField, SetMode} from './query';
-import {wordsOf} from './words';
+import {OPEN_END_LENGTH, wordsOf} from './words';
 
 export interface ParsedTerms {
   /** What is left for the name and the rules text. */
@@ -164,6 +164,14 @@ const formatTerm = (status: LegalityStatus, key: string): TermKind =>
     status,
   );
 
+const RULES_TERM: TermKind = {
+  takes: 'words of the rules text, as in o:"draw a card"',
+  read: ({op, value, excluded}) =>
+    (op === ':' || op === '=') && wordsOf(value).length > 0
+      ? {field: 'rules', value, ...(excluded && {exclude: true})}
+      : null,
+};
+
 const KINDS: [keys: string, kind: TermKind][] = [
   [
     't type',
@@ -206,16 +214,7 @@ const KINDS: [keys: string, kind: TermKind][] = [
     'tag',
     setTerm('tag', AT_LEAST, value => [value], 'one of your tags, as in tag:trade or -tag:trade'),
   ],
-  [
-    'o oracle',
-    {
-      takes: 'words of the rules text, as in o:"draw a card"',
-      read: ({op, value, excluded}) =>
-        (op === ':' || op === '=') && wordsOf(value).length > 0
-          ? {field: 'rules', value, ...(excluded && {exclude: true})}
-          : null,
-    },
-  ],
+  ['o oracle', RULES_TERM],
   [
     'is',
     {
@@ -235,6 +234,19 @@ const PIECE = /(?:["“”„][^"“”„]*["“”„]?|[^\s"“”„])+/g;
 const TERM = /^(-?)([a-z]+)(>=|<=|!=|[:=<>≥≤])([^]*)$/i;
 const LONG_OPERATORS: Record<string, string> = {'≥': '>=', '≤': '<='};
 
+const QUOTES = /["“”„]/g;
+const WORD_JUST_BEGUN = new RegExp(`[\\s/-][^\\s"“”„/-]{1,${OPEN_END_LENGTH - 1}}$`);
+
+/**
+ * Splits the word just begun off a quotation that is still open. As the phrase's last word it
+ * would have to be whole, and the results would vanish at the start of every word.
+ */
+const splitUnfinished = (piece: string): [settled: string, begun: string] => {
+  const isOpen = (piece.match(QUOTES)?.length ?? 0) % 2 === 1;
+  const at = isOpen ? piece.search(WORD_JUST_BEGUN) : -1;
+  return at < 0 ? [piece, ''] : [`${piece.slice(0, at)}"`, piece.slice(at)];
+};
+
 /** Takes terms such as `t:goblin` and `mv<=2` out of what was typed. */
 export const parseTerms = (typed: string): ParsedTerms => {
   const plain: string[] = [];
@@ -244,10 +256,12 @@ export const parseTerms = (typed: string): ParsedTerms => {
     const [, sign, key = '', op = '', rest = ''] = TERM.exec(source) ?? [];
     const kind = KIND_OF_KEY.get(key.toLowerCase());
     if (!kind) {
-      plain.push(source);
+      plain.push(splitUnfinished(source).join(''));
       continue;
     }
-    const value = rest.replace(/["“”„]/g, '').trim();
+    const value = (kind === RULES_TERM ? splitUnfinished(rest)[0] : rest)
+      .replace(QUOTES, '')
+      .trim();
     const filter =
       value && kind.read({op: LONG_OPERATORS[op] ?? op, value, excluded: sign === '-'});
     if (filter) {

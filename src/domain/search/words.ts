@@ -39,8 +39,14 @@ export const placedWordsOf = (text: string): PlacedWord[] => {
 export const spellingsOf = (word: string): string[] =>
   /^[{+-]/.test(word) ? [word, ...word.split(/[{}/⁄+-]/).filter(Boolean)] : [word];
 
-/** Words that must follow each other. The last may be the beginning of a longer word. */
+/** Words that must follow each other. */
 export type Phrase = string[];
+
+/** From this many letters, a phrase's last word may be the beginning of a longer one. */
+export const OPEN_END_LENGTH = 3;
+
+export const hasOpenEnd = (phrase: Phrase): boolean =>
+  phrase[phrase.length - 1]!.length >= OPEN_END_LENGTH;
 
 const QUOTED_OR_BARE = /["“”„]([^"“”„]*)["“”„]?|[^\s"“”„]+/g;
 const STAT_CHANGE = /^[+−-][\dx]+\/[+−-][\dx]+\W*$/i;
