@@ -25,7 +25,7 @@ it('prints all results of each line, or the first `limit`', () => {
   expect(replies[0].cards).toHaveLength(replies[0].count);
   expect(replies.slice(1)).toEqual([
     {
-      count: 2,
+      count: 3,
       ms: expect.any(Number),
       cards: [{id: expect.any(String), oracleId: expect.any(String), name: 'Lightning Tithe'}],
     },

@@ -16,8 +16,8 @@ const readLine = (line: string): z.infer<typeof lineSchema> => {
   let value: unknown;
   try {
     value = JSON.parse(line);
-  } catch (error) {
-    throw new Refusal(`Expected a JSON query such as {"text": "goblin"}. ${messageOf(error)}`);
+  } catch (cause) {
+    throw new Refusal(`Expected a JSON query such as {"text": "goblin"}. ${messageOf(cause)}`);
   }
   const {data, error} = lineSchema.safeParse(value);
   if (error) {

@@ -275,6 +275,7 @@ const textRanker = (text: string) => {
       : [
           names[0] === whole,
           names.includes(whole),
+          names[0]!.startsWith(whole),
           names.some(name => name.startsWith(whole)),
           wanted.every(inName),
           true,

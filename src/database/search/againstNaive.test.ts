@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import zlib from 'node:zlib';
 import fc from 'fast-check';
-import {samplePrintings} from '../../../server/catalogue/sample/printings';
+import {SAMPLE_SETS, samplePrintings} from '../../../server/catalogue/sample/printings';
 import {type Cards, openTestDatabase, sharedPath} from '../../../test/support/catalogues';
 import {
   type NaiveCard,
@@ -25,7 +25,10 @@ const TAGS = ['Binder', 'Trade', 'Große Kiste'];
 
 const rawCards = (cards: Cards): RawCard[] =>
   cards === 'sample'
-    ? (samplePrintings() as unknown as RawCard[])
+    ? (samplePrintings().map(card => ({
+        released_at: SAMPLE_SETS.find(set => set.code === card.set)!.released_at,
+        ...card,
+      })) as RawCard[])
     : zlib
         .gunzipSync(fs.readFileSync(sharedPath('card-data', 'cards.jsonl.gz')))
         .toString()

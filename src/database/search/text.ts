@@ -35,15 +35,19 @@ export const cardsWithPhrase = async (
   }
 };
 
-/** Best first: the cards of that very name, those with such a face or printed name, and those that start so. */
+/**
+ * Best first: the cards of that very name, those with such a face or printed name, then the same
+ * two for names that start with the text.
+ */
 export const cardsNamed = async ({sql, lastCard}: SearchIndex, text: string): Promise<KeySet[]> => {
   const key = nameKey(text);
-  const cards = 'SELECT json_group_array(card_key) FROM cat.card_names';
-  const row = await sql.first<{whole: string; other: string; starting: string}>(
-    `SELECT (${cards} WHERE name_key = ? AND kind = ${NAME_KINDS.whole}) AS whole,
-            (${cards} WHERE name_key = ?) AS other,
-            (${cards} WHERE name_key BETWEEN ? AND ? || ${PAST_ANY_ENDING}) AS starting`,
-    [key, key, key, key],
+  const cardsWhere = (condition: string): string => `
+    SELECT json_group_array(card_key) FILTER (WHERE kind = ${NAME_KINDS.whole}) AS whole,
+           json_group_array(card_key) FILTER (WHERE kind > ${NAME_KINDS.whole}) AS other
+    FROM cat.card_names WHERE name_key ${condition}`;
+  const rows = await sql.all<{whole: string; other: string}>(
+    `${cardsWhere('= ?')} UNION ALL ${cardsWhere(`BETWEEN ? AND ? || ${PAST_ANY_ENDING}`)}`,
+    [key, key, key],
   );
-  return [row!.whole, row!.other, row!.starting].map(json => keysIn(json, lastCard));
+  return rows.flatMap(({whole, other}) => [keysIn(whole, lastCard), keysIn(other, lastCard)]);
 };
