@@ -1,4 +1,4 @@
-import {format} from 'date-fns';
+import {format} from 'date-fns/format';
 import {ActivityIndicator, View} from 'react-native';
 import {countOf} from '../../domain/wording';
 import {useCatalogueFacts} from '../../hooks/useCatalogue';
