@@ -2,7 +2,7 @@ import type {UseQueryResult} from '@tanstack/react-query';
 import {useState} from 'react';
 import {addGroups} from '../database/collection/add';
 import {deleteShown, retagShown, type Retagging} from '../database/collection/bulk';
-import {editEntry} from '../database/collection/edit';
+import {deleteEntry, editEntry} from '../database/collection/edit';
 import {
   readCollectionPage,
   readOwnedCardIds,
@@ -103,7 +103,11 @@ const writeWithUndo = async (
   describe: (copies: string) => string,
 ): Promise<void> => {
   const rewrite = await write(work);
-  offerUndo(describe(countOf(rewrite.copies, 'copy', 'copies')), () => undo(rewrite));
+  if (rewrite.copies === 0 && !rewrite.deletedTag) {
+    showToast({message: 'No copy needed changing'});
+  } else {
+    offerUndo(describe(countOf(rewrite.copies, 'copy', 'copies')), () => undo(rewrite));
+  }
 };
 
 const retagWords = ({remove, add}: Retagging, copies: string): string => {
@@ -123,11 +127,15 @@ export const collectionEdits = {
       tx => retagShown(tx, filter, selection, change),
       copies => retagWords(change, copies),
     ),
-  /** `cardName` is for the message, when the selection is one entry. */
-  remove: (filter: CollectionFilter, selection: Selection, cardName?: string): Promise<void> =>
+  removeEntry: (filter: CollectionFilter, seen: ShownEntry): Promise<void> =>
+    writeWithUndo(
+      tx => deleteEntry(tx, filter, seen),
+      copies => `Deleted ${copies} of ${seen.card.name}`,
+    ),
+  removeSelected: (filter: CollectionFilter, selection: Selection): Promise<void> =>
     writeWithUndo(
       tx => deleteShown(tx, filter, selection),
-      copies => (cardName ? `Deleted ${copies} of ${cardName}` : `Deleted ${copies}`),
+      copies => `Deleted ${copies}`,
     ),
 };
 

@@ -3,7 +3,7 @@ import {useScheme, type Scheme} from '.';
 
 export interface TagShade {
   fill: string;
-  /** For text on `fill`, and for a dot on the surface. */
+  /** For text on `fill`. */
   ink: string;
 }
 
@@ -20,8 +20,23 @@ export const TAG_SHADES: Record<TagColor, Record<Scheme, TagShade>> = {
   grey: {light: {fill: '#E4E7E9', ink: '#455058'}, dark: {fill: '#33393D', ink: '#C9D1D6'}},
 };
 
-/** A colour that another client chose and this one does not know is drawn grey. */
-export const tagShade = (color: string, scheme: Scheme): TagShade =>
-  TAG_SHADES[TAG_COLORS.find(known => known === color) ?? 'grey'][scheme];
+/** For dots and swatches, in both schemes. Inks are too dark to tell apart at that size. */
+export const TAG_HUES: Record<TagColor, string> = {
+  blue: '#42A5F5',
+  green: '#4CAF50',
+  orange: '#FB8C00',
+  purple: '#A66BE0',
+  red: '#EF5350',
+  teal: '#1FB5A6',
+  pink: '#F06FB0',
+  yellow: '#E6C200',
+  brown: '#A67B5B',
+  grey: '#8A979F',
+};
 
-export const useTagShade = (color: string): TagShade => tagShade(color, useScheme());
+/** A colour that another client chose and this one does not know is drawn grey. */
+const known = (color: string): TagColor => TAG_COLORS.find(each => each === color) ?? 'grey';
+
+export const tagHue = (color: string): string => TAG_HUES[known(color)];
+
+export const useTagShade = (color: string): TagShade => TAG_SHADES[known(color)][useScheme()];

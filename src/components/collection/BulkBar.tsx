@@ -36,7 +36,7 @@ const BulkBar = ({filter, selection, onDone}: Props) => {
       'They leave your collection. Copies that the filter hides stay.',
       'Delete',
     );
-    if (isSure && (await attempt(() => collectionEdits.remove(filter, selection)))) {
+    if (isSure && (await attempt(() => collectionEdits.removeSelected(filter, selection)))) {
       onDone();
     }
   };

@@ -49,8 +49,7 @@ const EntryList = ({page, selection, onSelect, onEndReached}: Props) => {
   );
   // The page's own filter, not the one being typed: it decides which copies the row stands for.
   const handleDelete = useCallback(
-    ({id, card}: ShownEntry) =>
-      attempt(() => collectionEdits.remove(filter, {allBut: false, ids: [id]}, card.name)),
+    (entry: ShownEntry) => attempt(() => collectionEdits.removeEntry(filter, entry)),
     [filter],
   );
 
@@ -58,6 +57,7 @@ const EntryList = ({page, selection, onSelect, onEndReached}: Props) => {
     <>
       <CardStack
         ref={list}
+        testID="entries"
         data={entries}
         extraData={selection}
         keyExtractor={entry => entry.id}

@@ -20,6 +20,7 @@ import type {Tag} from '../../domain/tags';
 import {countOf} from '../../domain/wording';
 import {useCardSummary} from '../../hooks/useCatalogue';
 import {usePrintingOffer} from '../../hooks/useCollection';
+import {useFreshPrices} from '../../hooks/useFreshPrices';
 import {attempt, showToast} from '../../stores/toast';
 import AppText from '../AppText';
 import Button from '../Button';
@@ -39,7 +40,7 @@ const CONDITION_OPTIONS = CONDITIONS.map(value => ({
   spokenLabel: `${value}, ${CONDITION_NAMES[value]}`,
 }));
 
-const SUGGESTED_TAGS = 9;
+const SUGGESTED_TAGS = 8;
 
 interface Props {
   control: SheetControl;
@@ -70,6 +71,7 @@ const EntrySheet = (props: Props) => {
   const card = useCardSummary(draft.cardId).data;
   const offer = usePrintingOffer(draft.cardId);
   const unitCents = (draft.foil ? offer?.foilCents : offer?.plainCents) ?? null;
+  useFreshPrices([draft.cardId]);
   const activeGroup = draft.groups[active]!;
   const canSave = quantityProblem(draft.groups) === null && typing.problem === null;
 
@@ -123,6 +125,9 @@ const EntrySheet = (props: Props) => {
     setActive(draft.groups.length);
   };
 
+  if (!card) {
+    return null;
+  }
   return (
     <Sheet
       control={control}
@@ -136,7 +141,10 @@ const EntrySheet = (props: Props) => {
               <Notice tone="danger" text={failure} />
             </View>
           )}
-          <AppText variant="title" tone="success" testID="entry-value" style={styles.value}>
+          <AppText
+            variant="title"
+            tone={unitCents === null ? 'secondaryText' : 'success'}
+            style={styles.value}>
             {dollars(unitCents === null ? null : unitCents * totalTyped(draft.groups))}
           </AppText>
           {actions}
@@ -144,7 +152,7 @@ const EntrySheet = (props: Props) => {
         </>
       }>
       {notice}
-      {card && <PrintingField card={card} onChange={cardId => change({cardId})} />}
+      <PrintingField card={card} onChange={cardId => change({cardId})} />
       <Segmented
         label="Condition"
         options={CONDITION_OPTIONS}
@@ -164,6 +172,14 @@ const EntrySheet = (props: Props) => {
         onActivate={setActive}
         onChange={changeGroups}
       />
+      {copiesTyped(activeGroup) > 1 && (
+        <Button
+          label="Tag some copies differently"
+          icon="call-split"
+          kind="outline"
+          onPress={handleSplit}
+        />
+      )}
       <TagChooser
         label={
           draft.groups.length === 1
@@ -175,14 +191,6 @@ const EntrySheet = (props: Props) => {
         isChosen={tag => activeGroup.tagIds.includes(tag.id)}
         onChange={(tag, isOn) => changeGroups(groups => withTagSet(groups, active, tag.id, isOn))}
       />
-      {copiesTyped(activeGroup) > 1 && (
-        <Button
-          label="Tag some copies differently"
-          icon="call-split"
-          kind="outline"
-          onPress={handleSplit}
-        />
-      )}
     </Sheet>
   );
 };

@@ -61,6 +61,8 @@ const useStyles = makeStyles(colors => ({
   container: {overflow: 'visible'},
   behind: {
     flex: 1,
+    // Inside the row's edge, or red would fringe its corners.
+    margin: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',

@@ -4,9 +4,11 @@ import {suggestTags, type Tag} from '../../domain/tags';
 import {space} from '../../theme';
 import AppText from '../AppText';
 import Button from '../Button';
+import Chip from '../Chip';
 import ChipGroup from '../ChipGroup';
 import TextField from '../TextField';
 import TagChip from './TagChip';
+import TagDot from './TagDot';
 import TagSwatches from './TagSwatches';
 import type {TagTyping} from './useTagTyping';
 
@@ -26,6 +28,7 @@ const TagChooser = ({label, typing, only, isChosen, onChange, limit = 40}: Props
   const [showsAll, setShowsAll] = useState(false);
   const matches = suggestTags(only ?? typing.tags, typing.typed);
   const offered = matches.filter((tag, index) => showsAll || index < limit || isChosen(tag));
+  const canCreate = !only && typing.isNew;
 
   const handleChoose = (tag: Tag | null | undefined, isOn: boolean = true): void => {
     if (tag) {
@@ -53,6 +56,15 @@ const TagChooser = ({label, typing, only, isChosen, onChange, limit = 40}: Props
         onSubmitEditing={handleSubmit}
       />
       <ChipGroup>
+        {canCreate && (
+          <Chip
+            label={`Create “${typing.typed.trim()}”`}
+            leading={<TagDot color={typing.color} />}
+            trailingIcon="plus"
+            fill="accent"
+            onPress={handleSubmit}
+          />
+        )}
         {offered.map(tag => (
           <TagChip
             key={tag.id}
@@ -71,14 +83,9 @@ const TagChooser = ({label, typing, only, isChosen, onChange, limit = 40}: Props
         )}
       </ChipGroup>
       {only && matches.length === 0 && <AppText variant="secondary">No tag matches.</AppText>}
-      {!only && typing.isNew && (
+      {canCreate && (
         <>
-          <Button
-            label={`Create “${typing.typed.trim()}”`}
-            icon="tag-plus-outline"
-            kind="outline"
-            onPress={handleSubmit}
-          />
+          <AppText variant="secondary">Colour of the new tag</AppText>
           <TagSwatches value={typing.color} onChange={typing.setColor} />
         </>
       )}

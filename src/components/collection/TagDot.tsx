@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 import {makeStyles, radius} from '../../theme';
-import {useTagShade} from '../../theme/tagColors';
+import {tagHue} from '../../theme/tagColors';
 
 interface Props {
   color: string;
@@ -8,7 +8,7 @@ interface Props {
 
 /** A tag's colour. The ring keeps it visible on a chosen chip's fill. */
 const TagDot = ({color}: Props) => (
-  <View style={[useStyles().dot, {backgroundColor: useTagShade(color).ink}]} />
+  <View style={[useStyles().dot, {backgroundColor: tagHue(color)}]} />
 );
 
 const useStyles = makeStyles(colors => ({

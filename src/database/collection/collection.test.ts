@@ -17,7 +17,7 @@ import {ALL_SHOWN, COLLECTION_SORTS, type CollectionSort} from '../../domain/col
 import {draftTag} from '../../domain/tags';
 import type {Database} from '../connection';
 import {deleteShown, retagShown} from './bulk';
-import {editEntry} from './edit';
+import {deleteEntry, editEntry} from './edit';
 import {readCollectionPage} from './list';
 import {changeTag, createTag, retireTag} from './manageTags';
 import {readOwnedCopies, readOwnedOracles} from './owned';
@@ -150,11 +150,12 @@ describe('editing while sync runs', () => {
   const edit = (seen: Awaited<ReturnType<typeof onlyEntry>>, copies: number) =>
     db.write(tx => editEntry(tx, seen, {...seen, groups: [{tagIds: [], copies}]}, []));
 
-  it('refuses to write over a change that arrived meanwhile', async () => {
+  it('refuses to write over or delete a change that arrived meanwhile', async () => {
     await own(db, {cardId});
     const seen = await onlyEntry();
     await pull(seen.id, [{tagIds: [], copies: 7}]);
-    await expect(edit(seen, 2)).rejects.toThrow('changed on another device');
+    await expect(edit(seen, 2)).rejects.toThrow('has just changed this entry');
+    await expect(db.write(tx => deleteEntry(tx, {}, seen))).rejects.toThrow('has just changed');
     expect(await linesOf(db)).toEqual(['7 NM']);
   });
 
@@ -162,7 +163,7 @@ describe('editing while sync runs', () => {
     await own(db, {cardId});
     const seen = await onlyEntry();
     await db.run('DELETE FROM entries');
-    await expect(edit(seen, 2)).rejects.toThrow('changed on another device');
+    await expect(edit(seen, 2)).rejects.toThrow('has just changed this entry');
     expect(await linesOf(db)).toEqual([]);
   });
 

@@ -1,10 +1,11 @@
-import type {Copies, Entry} from '../../domain/collection';
+import type {CollectionFilter, Copies, Entry} from '../../domain/collection';
 import {Refusal} from '../../domain/errors';
 import type {TagGroup} from '../../domain/records';
 import {mergeGroups, withTagsReplaced} from '../../domain/tagGroups';
 import type {Tag} from '../../domain/tags';
 import type {Transaction} from '../connection';
 import {addGroups} from './add';
+import {deleteShown} from './bulk';
 import {
   dropEntry,
   kindKey,
@@ -13,10 +14,39 @@ import {
   refuseOverLimit,
   refuseUnlessCopies,
 } from './entries';
+import type {Rewrite} from './rewrite';
 import {ensureTags, noteTagsUsed} from './tags';
 
 const sameGroups = (a: readonly TagGroup[], b: readonly TagGroup[]): boolean =>
   JSON.stringify(mergeGroups(a)) === JSON.stringify(mergeGroups(b));
+
+type SeenEntry = Entry & {hidden: TagGroup[]};
+
+/** Acting on what another device has changed would lose its copies, or bring back removed ones. */
+const stillAsSeen = (owned: readonly Entry[], seen: SeenEntry): Entry => {
+  const current = owned.find(entry => entry.id === seen.id);
+  if (
+    !current ||
+    kindKey(current) !== kindKey(seen) ||
+    !sameGroups(current.groups, [...seen.groups, ...seen.hidden])
+  ) {
+    throw new Refusal(
+      'Another device has just changed this entry, so it was left as it is. ' +
+        'Open it again to see the change.',
+    );
+  }
+  return current;
+};
+
+/** Deletes the copies of one entry that the filter shows, if it is still as the user saw it. */
+export const deleteEntry = async (
+  tx: Transaction,
+  filter: CollectionFilter,
+  seen: SeenEntry,
+): Promise<Rewrite> => {
+  stillAsSeen(await readEntriesOf(tx, [seen.cardId]), seen);
+  return deleteShown(tx, filter, {allBut: false, ids: [seen.id]});
+};
 
 /**
  * Replaces the shown copies of an entry, as the user saw it, with `edited`; its `hidden` copies
@@ -24,24 +54,13 @@ const sameGroups = (a: readonly TagGroup[], b: readonly TagGroup[]): boolean =>
  */
 export const editEntry = async (
   tx: Transaction,
-  seen: Entry & {hidden: TagGroup[]},
+  seen: SeenEntry,
   edited: Copies,
   tags: readonly Tag[],
 ): Promise<Entry> => {
   refuseUnlessCopies(edited.groups);
   const owned = await readEntriesOf(tx, [seen.cardId, edited.cardId]);
-  const current = owned.find(entry => entry.id === seen.id);
-  // Writing over another device's edit would lose its copies, or bring back ones that it removed.
-  if (
-    !current ||
-    kindKey(current) !== kindKey(seen) ||
-    !sameGroups(current.groups, [...seen.groups, ...seen.hidden])
-  ) {
-    throw new Refusal(
-      'This entry was changed on another device while you were editing, so nothing was saved. ' +
-        'Close this and open it again to see the change.',
-    );
-  }
+  const current = stillAsSeen(owned, seen);
 
   const movesOut =
     kindKey(edited) !== kindKey(current) &&

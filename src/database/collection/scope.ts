@@ -31,9 +31,13 @@ const negated = ({text, params}: Fragment): Fragment => ({text: `NOT ${text}`, p
 
 const LIVE_TAGS = 'SELECT id FROM tags WHERE NOT deleted';
 
-// Ids of deleted or unknown tags do not count. They are rare, so the first id usually decides.
+const UUID_LENGTH = 36;
+
+// Ids of deleted or unknown tags do not count. They are rare, so a glance at the first id usually
+// saves parsing the rest.
 const isUntagged: GroupTest = (json, path) => ({
-  text: `(instr(${json}, '[]') > 0 OR (${json} ->> '${path}[0]' NOT IN (${LIVE_TAGS})
+  text: `(instr(${json}, '[]') > 0 OR (
+    substr(${json}, instr(${json}, '["') + 2, ${UUID_LENGTH}) NOT IN (${LIVE_TAGS})
     AND NOT EXISTS (SELECT 1 FROM json_each(${json}, '${path}') t WHERE t.value IN (${LIVE_TAGS}))))`,
   params: [],
 });
@@ -70,6 +74,11 @@ const tagTest = async (sql: Sql, {mode, values}: SetFilter): Promise<GroupTest> 
     }[mode];
   };
 };
+
+/** Only for a condition on cards: SQLite would make these joins even when nothing reads them. */
+const JOIN_CATALOGUE = `
+  CROSS JOIN cat.cards c ON c.card_key = h.card_key
+  CROSS JOIN cat.printings p ON p.printing_key = h.printing_key`;
 
 const isTagFilter = (filter: TermFilter): filter is SetFilter => filter.field === 'tag';
 
@@ -126,8 +135,7 @@ export const scopeOf = async (
     shown: {
       text: `(SELECT * FROM (
                 SELECT h.*, ${copies.text} AS copies FROM holdings h
-                LEFT JOIN cat.printings p ON p.printing_key = h.printing_key
-                LEFT JOIN cat.cards c ON c.card_key = h.card_key
+                ${card.where === '1' ? '' : JOIN_CATALOGUE}
                 WHERE ${where.text} ${tests.length > 0 ? 'LIMIT -1 OFFSET 0' : ''})
               WHERE copies > 0)`,
       params: [...copies.params, ...where.params],

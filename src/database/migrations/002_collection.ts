@@ -8,10 +8,14 @@ const MIRROR_ENTRY = `
 
 const SAME_CARD = 'new.card_id = old.card_id AND new.foil = old.foil AND new.deleted = old.deleted';
 
-const repriceAfter = (event: string, row: 'new' | 'old'): string => `
+/** Most quotes only confirm the price that is there. */
+const QUOTE_DIFFERS = `new.as_of <> '' AND (
+  unit_cents IS NOT iif(foil, new.foil_price_cents, new.price_cents) OR price_date <> new.as_of)`;
+
+const repriceAfter = (event: string, row: 'new' | 'old', when: string): string => `
   CREATE TRIGGER holdings_after_quote_${event} AFTER ${event} ON price_quotes BEGIN
     UPDATE holdings SET stale = 1
-    WHERE entry_id IN (SELECT id FROM entries WHERE card_id = ${row}.card_id);
+    WHERE entry_id IN (SELECT id FROM entries WHERE card_id = ${row}.card_id) AND ${when};
   END`;
 
 // `holdings` is each live entry beside what the catalogue says of its card, so that totals, sorts
@@ -58,9 +62,9 @@ export default [
   `CREATE TRIGGER holdings_after_delete AFTER DELETE ON entries BEGIN
      DELETE FROM holdings WHERE entry_id = old.id;
    END`,
-  repriceAfter('insert', 'new'),
-  repriceAfter('update', 'new'),
-  repriceAfter('delete', 'old'),
+  repriceAfter('insert', 'new', QUOTE_DIFFERS),
+  repriceAfter('update', 'new', QUOTE_DIFFERS),
+  repriceAfter('delete', 'old', 'true'),
   // The order in which this device last put its tags on cards, for suggestions. It is not synced.
   'CREATE TABLE tag_uses (turn INTEGER PRIMARY KEY AUTOINCREMENT, tag_id TEXT NOT NULL UNIQUE)',
   `CREATE TRIGGER tag_uses_after_delete AFTER DELETE ON tags BEGIN
