@@ -137,7 +137,7 @@ test.describe('rulings', () => {
   });
 
   test('have their symbols drawn', async ({page}) => {
-    await openCard(page, 'real', 'Trinisphere');
+    await openCard(page, 'real', 'Tamiyo, Compleated Sage');
     const rulings = heading(page, /^Rulings \(\d+\)$/).locator('../..');
     await expect(rulings.getByRole('img', {name: /mana$/}).first()).toBeVisible();
     await expect(rulings).not.toContainText(/[{}]/);

@@ -14,8 +14,8 @@ const FOLDER = `${CachesDirectoryPath}/pictures`;
 
 const pathOf = (name: string): string => `${FOLDER}/${name}`;
 
-// The bytes come from the HTTP client, not from `downloadFile`: on Android that runs one download
-// at a time, so a picture would wait for a catalogue update.
+// The bytes come from the HTTP client, not from `downloadFile`: on iOS a broken download that could
+// be resumed never settles.
 const base64Of = (picture: Blob): Promise<string> =>
   new Promise((resolve, reject) => {
     const reader = new FileReader();

@@ -19,7 +19,7 @@ interface Props {
 const CardPage = ({card, onPick}: Props) => {
   const page = useRef<ScrollView>(null);
   const nameOffset = usePictureHeight() + 2 * space.xxl;
-  // What lies below the first screenful is drawn just after it, and does not hold it up.
+  // What lies below the rules text is drawn just after the first paint, and does not hold it up.
   const isPainted = useDeferredValue(true, false);
 
   const handlePick = (cardId: string): void => {
@@ -32,9 +32,9 @@ const CardPage = ({card, onPick}: Props) => {
       <CardPicture key={card.id} card={card} />
       <CardTitle card={card} />
       <RulesTextPanel card={card} />
-      <PricesPanel card={card} />
       {isPainted && (
         <>
+          <PricesPanel card={card} />
           <LegalityPanel standings={card.standings} />
           <PrintingsPanel card={card} onPick={handlePick} />
           <RulingsPanel card={card} />
