@@ -44,6 +44,7 @@ const SET_RANK = `instr(w.sets, ',' || p.set_code || ',')`;
 
 // With min(), SQLite takes a group's other columns from the row that holds the minimum: the printing
 // with the number, else the first in the likeliest set, which is its regular version.
+// The first instr() only spares a basic land's hundreds of other printings the exact test.
 const CANDIDATES = `
   WITH wanted AS MATERIALIZED (
     SELECT key AS place, value ->> 0 AS name_key, value ->> 1 AS sets, value ->> 2 AS number
@@ -55,7 +56,8 @@ const CANDIDATES = `
     FROM wanted w
     CROSS JOIN cat.card_names n ON n.name_key = w.name_key
     CROSS JOIN cat.cards c ON c.card_key = n.card_key
-    LEFT JOIN cat.printings p ON ${PRINTINGS_OF_CARD} AND ${SET_RANK} > 0
+    LEFT JOIN cat.printings p ON ${PRINTINGS_OF_CARD}
+      AND instr(w.sets, p.set_code) > 0 AND ${SET_RANK} > 0
     GROUP BY w.place, n.kind, n.card_key)
   SELECT ${summaryColumns()}, closest.place, closest.kind AS nameKind,
          CASE WHEN c.layout = 'art_series' THEN 'art'
@@ -72,9 +74,12 @@ export const readCandidates = async (
   sql: Sql,
   questions: readonly NameQuestion[],
 ): Promise<Candidate[][]> => {
-  const answers = questions.map((): Candidate[] => []);
-  for (const row of await sql.all<CandidateRow>(CANDIDATES, [JSON.stringify(questions)])) {
-    answers[row.place]!.push({
+  // A collection repeats a printing for each condition, language and tag, so each is asked once.
+  const asked = questions.map(question => JSON.stringify(question));
+  const distinct = [...new Set(asked)];
+  const answers = new Map(distinct.map(question => [question, [] as Candidate[]]));
+  for (const row of await sql.all<CandidateRow>(CANDIDATES, [`[${distinct.join()}]`])) {
+    answers.get(distinct[row.place]!)!.push({
       card: row,
       namedBy: NAMED_BY[row.nameKind]!,
       kind: row.kind,
@@ -84,7 +89,7 @@ export const readCandidates = async (
       printingCount: row.printingCount,
     });
   }
-  return answers;
+  return asked.map(question => answers.get(question)!);
 };
 
 export const readHeldCopies = async (sql: Sql): Promise<HeldCopies> => {
