@@ -6,7 +6,7 @@ import DecksTabScreen from '../screens/decks/DecksTabScreen';
 import MoreTabScreen from '../screens/more/MoreTabScreen';
 import SearchTabScreen from '../screens/search/SearchTabScreen';
 import ToolsTabScreen from '../screens/tools/ToolsTabScreen';
-import {typeScale, useColors} from '../theme';
+import {space, typeScale, useColors} from '../theme';
 import type {TabRoutes} from './routes';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -31,7 +31,9 @@ const TabBar = () => {
         tabBarAccessibilityLabel: route.name,
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.secondaryText,
-        tabBarLabelStyle: typeScale.caption,
+        // The label may use its button's padding: "Collection" needs it on a narrow phone.
+        tabBarLabelStyle: {...typeScale.caption, marginHorizontal: -space.xs, maxWidth: 200},
+        tabBarAllowFontScaling: false,
         tabBarStyle: {height: BAR_HEIGHT + bottom},
         tabBarIcon: ({focused}) => (
           <Icon name={ICONS[route.name]} tone={focused ? 'accent' : 'secondaryText'} />

@@ -20,10 +20,12 @@ export const startServer = async ({
   cards = 'sample' as Cards,
   command = 'serve' as 'serve' | 'api',
   env = {} as Record<string, string>,
+  program = CLI,
+  cwd = PROJECT_ROOT,
 } = {}) => {
   const dataDir = env.DATA_DIR ?? copyDataDir(cards);
-  const child = spawn(process.execPath, [...CLI, command], {
-    cwd: PROJECT_ROOT,
+  const child = spawn(process.execPath, [...program, command], {
+    cwd,
     env: {...process.env, DATABASE_URL: undefined, PORT: '0', ...env, DATA_DIR: dataDir},
   });
   const exited = once(child, 'exit');
@@ -43,7 +45,7 @@ export const startServer = async ({
   const stop = async (signal: NodeJS.Signals = 'SIGTERM') => {
     child.kill(signal);
     const [code] = await exited;
-    if (!env.DATA_DIR) {
+    if (env.DATA_DIR === undefined) {
       fs.rmSync(dataDir, {recursive: true, force: true});
     }
     return code;
