@@ -108,7 +108,9 @@ const writeValues = (sqlite: Sqlite.Database, facts: FactCollector): void => {
     'set',
     sqlite
       .prepare<[], [string, string]>(
-        'SELECT code, name FROM sets ORDER BY parent_code IS NOT NULL, released_at DESC, printing_count DESC',
+        `SELECT code, name FROM sets
+         ORDER BY parent_code IS NOT NULL OR set_type IN ('token', 'memorabilia', 'promo'),
+                  released_at DESC, printing_count DESC`,
       )
       .raw()
       .all(),

@@ -12,7 +12,7 @@ export interface TermSet {
 }
 
 /** Up to this many sets are joined when a query asks; storing their union would cost more than it saves. */
-const MOST_SETS_JOINED = 12;
+const MOST_SETS_JOINED = 24;
 
 const unionOf = (lists: number[][]): number[] => {
   if (lists.length === 1) {

@@ -75,9 +75,9 @@ export const narrowPrintings = async (
   for (const filter of prices.filter(({exclude}) => !exclude)) {
     left.keep(await pricedAs(index, left, filter));
   }
-  const unwanted = new KeySet(index.lastPrinting);
+  const unwanted: Match[] = [];
   for (const filter of prices.filter(({exclude}) => exclude)) {
-    unwanted.add(await pricedAs(index, left, filter));
+    unwanted.push(cardsOf(await pricedAs(index, left, filter)));
   }
   const cardsByRarity = new Map<string, Match>(
     raritiesToSplit.map((rarity, at) => [rarity, cardsOf(byRarity[at]!.keep(left))]),
@@ -93,7 +93,7 @@ export const narrowPrintings = async (
     match: {
       all: [
         hasPrintingLeft,
-        {none: [cardsOf(unwanted)]},
+        {none: unwanted},
         ...rarities.map(filter => rarityMatch(filter, hasRarity)),
       ],
     },

@@ -126,6 +126,7 @@ describeWithRealData('search on the real cards', () => {
     ['type', 'worker', 'Assembly-Worker'],
     ['keyword', 'FIRST', 'First strike'],
     ['set', 'neo', 'neo'],
+    ['set', 'neon dyn', 'neo'],
     ['set', 'dominaria', 'dom'],
     ['artist', 'guay', 'Rebecca Guay'],
   ] as const)('suggests as the %s for %s first %s', async (field, typed, value) => {

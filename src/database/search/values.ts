@@ -16,7 +16,8 @@ const SUGGESTION_LIMIT = 30;
 
 /**
  * Values for a filter's type-ahead: the very one typed, then those that start so, those with a
- * word that starts so, and those that hold it. Within each, the commonest first, or the newest set.
+ * word that starts so, and those that hold it. Within each, the commonest first.
+ * A set's name often starts with its world's, so there any word counts alike, and main sets lead.
  */
 export const suggestValues = (
   sql: Sql,
@@ -27,7 +28,7 @@ export const suggestValues = (
     `SELECT value, label
      FROM (SELECT ? AS key) typed CROSS JOIN cat.search_values
      WHERE field = ? AND (instr(words, key) OR (field = 'set' AND instr(value, key) = 1))
-     ORDER BY value = key OR words = ' ' || key DESC, instr(words, ' ' || key) = 1 DESC,
+     ORDER BY value = key OR words = ' ' || key DESC, field <> 'set' AND instr(words, ' ' || key) = 1 DESC,
               instr(words, ' ' || key) > 0 DESC, position
      LIMIT ${SUGGESTION_LIMIT}`,
     [nameKey(typed), field],

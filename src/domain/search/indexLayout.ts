@@ -90,7 +90,7 @@ export const SEARCH_TABLES = `
 
   CREATE TABLE search_values (
     field TEXT NOT NULL,           -- ValueField
-    position INTEGER NOT NULL,     -- commonest first; for sets, newest first
+    position INTEGER NOT NULL,     -- commonest first; for sets, the newest main set
     value TEXT NOT NULL,
     label TEXT NOT NULL,
     words TEXT NOT NULL,           -- the label's nameKey, after a space

@@ -31,7 +31,7 @@ export class KeySet {
    * gaps between keys at seven bits a byte. The second form is always shorter, which tells them apart.
    */
   static encode(keys: readonly number[], lastKey: number): Uint8Array {
-    if (keys.length > lastKey >>> 6) {
+    if (keys.length > lastKey >>> 4) {
       return new Uint8Array(new KeySet(lastKey).addKeys(keys).words.buffer);
     }
     const bytes: number[] = [];
