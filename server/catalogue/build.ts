@@ -1,12 +1,17 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import {promisify} from 'node:util';
+import zlib from 'node:zlib';
+import type Sqlite from 'better-sqlite3';
+import {CATALOGUE_SCHEMA} from '../../src/database/catalogue/schema';
 import {countOf} from '../../src/domain/wording';
 import {catalogueFileIn, liveDataFileIn, packedCatalogueIn} from '../locations';
 import {describeSkipped, readCardData, type CardData} from './cardData';
-import {factsIfAny, sha256Of} from './facts';
-import {packed, writeCatalogue, writeLiveData} from './files';
+import {openDraft, readSetsAndRules, writeIndexes, writeTables} from './catalogueFile';
+import {buildRecordIfAny, factsIfAny, sha256Of} from './facts';
 import {findInputs, type Inputs} from './inputFiles';
 import {copyImages, installDraft, startDraft} from './install';
+import {startLiveData, type LiveDataWriter} from './liveDataFile';
 import type {Reporter} from './progress';
 import {writeSampleFiles} from './sample';
 
@@ -17,6 +22,14 @@ export interface BuildPlan {
   fingerprint: string;
   now: Date;
   report: Reporter;
+}
+
+interface Loaded {
+  live: LiveDataWriter;
+  pricesAsOf: string;
+  nextRelease: string | null;
+  /** What to tell the user once the build has succeeded. */
+  summary: string[];
 }
 
 const sampleInputs = (draft: string): Inputs => {
@@ -33,55 +46,85 @@ const nextReleaseAfter = (today: string, {pool, sets}: CardData): string | null 
     .filter(date => date && date > today)
     .sort()[0] ?? null;
 
-const reportGaps = (inputs: Inputs, {skipped}: CardData, report: Reporter): void => {
-  for (const [file, causes] of skipped) {
-    if (causes.size > 0) {
-      report.say([`Left out of ${file}:`, ...describeSkipped(causes)].join('\n  '));
-    }
-  }
-  for (const kind of ['rulings', 'rules'] as const) {
-    if (!inputs[kind]) {
-      report.say(`There is no ${kind} file, so the app will show no ${kind}. See --${kind}.`);
-    }
-  }
+/** Returns little, so that the cards leave memory before the search index is made. */
+const load = async (
+  {dataDir, now, report, inputs: realInputs}: BuildPlan,
+  inputs: Inputs,
+  catalogue: Sqlite.Database,
+  liveData: Sqlite.Database,
+): Promise<Loaded> => {
+  const sample = !realInputs;
+  const file = catalogueFileIn(dataDir);
+  const previous = factsIfAny(file);
+  // Loading only a newer card file must not take the sets, rules and rulings away.
+  const keeps = previous?.schema === CATALOGUE_SCHEMA && !previous.sample;
+  const keepsRulings = keeps && !inputs.rulings && buildRecordIfAny(liveDataFileIn(dataDir));
+  const live = startLiveData(liveData, keepsRulings ? liveDataFileIn(dataDir) : undefined);
+
+  const source = sample ? 'the sample cards' : inputs.cards;
+  const data = await readCardData(inputs, {
+    live,
+    earlier: keeps ? readSetsAndRules(file) : undefined,
+    onProgress: share => report.step(`Reading ${source}`, share),
+  });
+  report.step('Writing the catalogue');
+  writeTables(catalogue, data, {sample, now, previous});
+
+  const {pool, pricesAsOf, skipped} = data;
+  const summary = [
+    ...[...skipped]
+      .filter(([, causes]) => causes.size > 0)
+      .map(([name, causes]) => [`Left out of ${name}:`, ...describeSkipped(causes)].join('\n  ')),
+    ...(['rulings', 'rules'] as const)
+      .filter(kind => !inputs[kind])
+      .map(
+        kind =>
+          `There is no ${kind} file, so ${keeps ? `any earlier ${kind} stay` : `the app shows no ${kind}`}.`,
+      ),
+    `Built ${file}: ${countOf(pool.printingCount, 'printing')} of ` +
+      `${countOf(pool.cards.size, sample ? 'invented sample card' : 'card')}, ` +
+      `with prices of ${pricesAsOf}.`,
+  ];
+  return {
+    live,
+    pricesAsOf,
+    summary,
+    nextRelease: nextReleaseAfter(now.toISOString().slice(0, 10), data),
+  };
 };
+
+/** In one piece, so that zlib's thread finishes it even while the main thread is busy. */
+const pack = (bytes: Buffer): Promise<Buffer> =>
+  promisify(zlib.gzip)(bytes, {chunkSize: bytes.length});
 
 /** Builds in a scratch folder, so that any failure leaves the data folder as it was. */
 export const build = async (plan: BuildPlan): Promise<void> => {
-  const {dataDir, fingerprint, now, report} = plan;
+  const {dataDir, fingerprint, report} = plan;
   const draft = startDraft(dataDir);
+  const catalogue = openDraft(catalogueFileIn(draft));
+  const liveData = openDraft(liveDataFileIn(draft));
+  const close = (): void => [catalogue, liveData].forEach(sqlite => sqlite.close());
   try {
-    const sample = !plan.inputs;
     const inputs = plan.inputs ?? sampleInputs(draft);
-    const reading = `Reading ${sample ? 'the sample cards' : inputs.cards}`;
-    const data = await readCardData(inputs, share => report.step(reading, share));
+    const {live, pricesAsOf, nextRelease, summary} = await load(plan, inputs, catalogue, liveData);
 
-    report.step('Writing the catalogue and its search index');
-    const file = catalogueFileIn(draft);
-    writeCatalogue(file, data, {sample, now, previous: factsIfAny(catalogueFileIn(dataDir))});
+    report.step('Making the search index');
+    writeIndexes(catalogue);
 
-    report.step('Writing rulings, prices and the download');
-    const bytes = fs.readFileSync(file);
-    const sha256 = sha256Of(bytes);
-    const packing = packed(bytes);
-    writeLiveData(liveDataFileIn(draft), data, {
-      fingerprint,
-      catalogueSha256: sha256,
-      nextRelease: nextReleaseAfter(now.toISOString().slice(0, 10), data),
-    });
+    report.step('Packing the download');
+    const bytes = fs.readFileSync(catalogueFileIn(draft));
+    const packing = pack(bytes);
+    const catalogueSha256 = sha256Of(bytes);
+    live.finish(pricesAsOf, {fingerprint, catalogueSha256, nextRelease});
+    close();
     if (inputs.images) {
       copyImages(inputs.images, draft, dataDir);
     }
-    fs.writeFileSync(packedCatalogueIn(draft, sha256), await packing);
-    installDraft(draft, dataDir, sha256);
-
-    reportGaps(inputs, data, report);
-    report.say(
-      `Built ${catalogueFileIn(dataDir)}: ${countOf(data.pool.printingCount, 'printing')} of ` +
-        `${countOf(data.pool.cards.size, sample ? 'invented sample card' : 'card')}, ` +
-        `with prices of ${data.pricesAsOf}.`,
-    );
+    fs.writeFileSync(packedCatalogueIn(draft, catalogueSha256), await packing);
+    installDraft(draft, dataDir, catalogueSha256);
+    summary.forEach(report.say);
   } finally {
+    close();
     fs.rmSync(draft, {recursive: true, force: true});
   }
 };

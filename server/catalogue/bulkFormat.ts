@@ -39,13 +39,14 @@ export const bulkCardSchema = z
   .object(
     {
       object: z.literal('card', 'not a card').optional(),
-      id: z.guid('no id'),
+      id: z.guid('no id').toLowerCase(),
       ...faceFields,
       layout: required(NO_RULES),
       color_identity: z.array(z.string(), NO_RULES),
       keywords: list,
       card_faces: z.array(faceSchema).nullish(),
-      legalities: z.record(z.string(), z.string()).nullish(),
+      // Not a record schema: that would copy every entry, and an odd status reads as unknown anyway.
+      legalities: z.custom<Record<string, unknown>>(value => typeof value === 'object').nullish(),
       set: required('no set'),
       set_name: text,
       set_type: text,

@@ -1,15 +1,9 @@
 import {z} from 'zod';
 import {countOf} from '../../src/domain/wording';
-import {
-  bulkCardSchema,
-  bulkRulingSchema,
-  bulkSetSchema,
-  causeOf,
-  type BulkRuling,
-  type BulkSet,
-} from './bulkFormat';
+import {bulkCardSchema, bulkRulingSchema, bulkSetSchema, causeOf, type BulkSet} from './bulkFormat';
 import {CardPool} from './cardPool';
 import {dateInName, savedAt, type Inputs} from './inputFiles';
+import type {LiveDataWriter} from './liveDataFile';
 import {naming, readRecords, wholeTextOf, type Progress} from './records';
 import {parseRules, type Rules} from './rulesText';
 
@@ -19,7 +13,6 @@ export type Skipped = Map<string, number>;
 export interface CardData {
   pool: CardPool;
   sets: BulkSet[];
-  rulings: BulkRuling[];
   rules: Rules;
   pricesAsOf: string;
   /** By file. */
@@ -57,8 +50,18 @@ const readPriceDate = async ({cards, meta}: Inputs): Promise<string> =>
       })
     : (dateInName(cards) ?? savedAt(cards).slice(0, 10));
 
+export interface ReadOptions {
+  live: LiveDataWriter;
+  /** Stands in for a sets or rules file that is not among the inputs. */
+  earlier: Pick<CardData, 'sets' | 'rules'> | undefined;
+  onProgress: Progress;
+}
+
 /** Reads every input. A file that is unreadable or has nothing usable is refused by name. */
-export const readCardData = async (inputs: Inputs, onProgress?: Progress): Promise<CardData> => {
+export const readCardData = async (
+  inputs: Inputs,
+  {live, earlier, onProgress}: ReadOptions,
+): Promise<CardData> => {
   const skipped = new Map<string, Skipped>();
   const read = async <T>(
     file: string | undefined,
@@ -95,17 +98,21 @@ export const readCardData = async (inputs: Inputs, onProgress?: Progress): Promi
   const rulesFile = inputs.rules;
   const rules = rulesFile
     ? await naming(rulesFile, async () => parseRules(await wholeTextOf(rulesFile)))
-    : {date: null, sections: []};
-  const sets: BulkSet[] = [];
+    : (earlier?.rules ?? {date: null, sections: []});
+  const sets = inputs.sets ? [] : (earlier?.sets ?? []);
   await read(inputs.sets, 'sets', bulkSetSchema, feedSets, set => {
     sets.push(set);
   });
-  const rulings: BulkRuling[] = [];
   await read(inputs.rulings, 'rulings', bulkRulingSchema, readRecords, ruling => {
-    rulings.push(ruling);
+    live.addRuling(ruling);
   });
   const pool = new CardPool();
   const feedCards: Feed = (file, onRecord) => readRecords(file, onRecord, onProgress);
-  await read(inputs.cards, 'cards', bulkCardSchema, feedCards, card => pool.add(card));
-  return {pool, sets, rulings, rules, pricesAsOf: await readPriceDate(inputs), skipped};
+  await read(inputs.cards, 'cards', bulkCardSchema, feedCards, card => {
+    if (!pool.add(card)) {
+      return 'the id of an earlier row';
+    }
+    live.addPrinting(card);
+  });
+  return {pool, sets, rules, pricesAsOf: await readPriceDate(inputs), skipped};
 };

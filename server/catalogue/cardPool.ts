@@ -23,8 +23,6 @@ export interface Printing {
   printedName: string | null;
   /** JSON, as the catalogue stores it. */
   flavorText: string | null;
-  frontImage: string | null;
-  backImage: string | null;
 }
 
 /** What every printing of a card shares. */
@@ -118,6 +116,19 @@ const flavorTextOf = (card: BulkCard): string | null => {
 const imageOf = (part: BulkFace | undefined): string | null =>
   part?.image_uris?.large || part?.image_uris?.normal || null;
 
+export const imagesOf = (card: BulkCard): [front: string | null, back: string | null] => {
+  const [front, back] = sidesOf(card);
+  return [imageOf(card) ?? imageOf(front), imageOf(back)];
+};
+
+export const pricesOf = ({prices}: BulkCard): [cents: number | null, foilCents: number | null] => [
+  centsOf(prices?.usd),
+  centsOf(prices?.usd_foil) ?? centsOf(prices?.usd_etched),
+];
+
+export const oracleIdOf = (card: BulkCard): string =>
+  card.oracle_id || card.card_faces![0]!.oracle_id!;
+
 export const TWO_SIDED_LAYOUTS = [
   'transform',
   'modal_dfc',
@@ -128,8 +139,9 @@ export const TWO_SIDED_LAYOUTS = [
 
 const printingOf = (card: BulkCard): Printing => {
   const [front, back] = sidesOf(card);
+  const [priceCents, foilPriceCents] = pricesOf(card);
   return {
-    id: card.id.toLowerCase(),
+    id: card.id,
     setCode: card.set.toLowerCase(),
     collectorNumber: card.collector_number,
     rarity: RARITIES.find(rarity => rarity === card.rarity) ?? 'special',
@@ -141,12 +153,10 @@ const printingOf = (card: BulkCard): Printing => {
       0,
     ),
     hasBack: imageOf(back) !== null || (!imageOf(card) && TWO_SIDED_LAYOUTS.includes(card.layout)),
-    priceCents: centsOf(card.prices?.usd),
-    foilPriceCents: centsOf(card.prices?.usd_foil) ?? centsOf(card.prices?.usd_etched),
+    priceCents,
+    foilPriceCents,
     printedName: printedNameOf(card),
     flavorText: flavorTextOf(card),
-    frontImage: imageOf(card) ?? imageOf(front),
-    backImage: imageOf(back),
   };
 };
 
@@ -163,22 +173,22 @@ export class CardPool {
     return this.ids.size;
   }
 
-  /** Returns the cause when the printing is left out. */
-  add(bulk: BulkCard): string | undefined {
+  /** False for a printing that it holds already. */
+  add(bulk: BulkCard): boolean {
     const printing = printingOf(bulk);
     if (this.ids.has(printing.id)) {
-      return 'the id of an earlier row';
+      return false;
     }
     this.ids.add(printing.id);
     const card = this.cardFor(bulk);
     card.printings.push(printing);
     this.keepBestStatuses(card, bulk.legalities ?? {});
     this.noteSet(printing, bulk);
-    return undefined;
+    return true;
   }
 
   private cardFor(bulk: BulkCard): PooledCard {
-    const oracleId = bulk.oracle_id || bulk.card_faces![0]!.oracle_id!;
+    const oracleId = oracleIdOf(bulk);
     const provisional = bulk.layout === REVERSIBLE;
     let card = this.cards.get(oracleId);
     if (!card) {
@@ -190,13 +200,13 @@ export class CardPool {
     return card;
   }
 
-  private keepBestStatuses({statuses}: PooledCard, legalities: Record<string, string>): void {
+  private keepBestStatuses({statuses}: PooledCard, legalities: Record<string, unknown>): void {
     for (const format in legalities) {
       if (!this.formats.has(format)) {
         this.formats.set(format, this.formats.size);
       }
       const place = this.formats.get(format)!;
-      const rank = (LEGALITY_STATUSES as readonly string[]).indexOf(legalities[format]!);
+      const rank = (LEGALITY_STATUSES as readonly unknown[]).indexOf(legalities[format]);
       if (rank >= 0) {
         statuses[place] = Math.min(rank, statuses[place] ?? rank);
       }

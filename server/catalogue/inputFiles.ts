@@ -16,12 +16,18 @@ export interface Inputs {
 
 export type NamedFiles = Partial<Pick<Inputs, 'cards' | 'sets' | 'rulings' | 'rules'>>;
 
-/** Our own names and the published ones, which carry a date: default-cards-20260911090507.jsonl.gz */
+/**
+ * Plain names and the published ones, which carry a date: default-cards-20260911090507.jsonl.gz.
+ * The first pattern that finds a file wins.
+ */
 const FILE_NAMES = {
-  cards: /^((default|all|oracle)[-_])?cards\b.*\.jsonl?(\.gz)?$/i,
-  sets: /^sets\b.*\.json(\.gz)?$/i,
-  rulings: /^rulings\b.*\.jsonl?(\.gz)?$/i,
-  rules: /^(rules\b|MagicCompRules).*\.txt$/i,
+  cards: [
+    /^(default[-_])?cards\b.*\.jsonl?(\.gz)?$/i,
+    /^(all|oracle)[-_]cards\b.*\.jsonl?(\.gz)?$/i,
+  ],
+  sets: [/^sets\b.*\.json(\.gz)?$/i],
+  rulings: [/^rulings\b.*\.jsonl?(\.gz)?$/i],
+  rules: [/^(rules\b|MagicCompRules).*\.txt$/i],
 };
 
 export const dateInName = (file: string): string | undefined =>
@@ -48,7 +54,9 @@ export const findInputs = (folder: string | undefined, named: NamedFiles = {}): 
     throw new Refusal(`Cannot read ${folder}: there is no such folder.`);
   }
   const find = (kind: keyof NamedFiles): string | undefined =>
-    named[kind] ? path.resolve(named[kind]) : folder && newestIn(folder, FILE_NAMES[kind]);
+    named[kind]
+      ? path.resolve(named[kind])
+      : FILE_NAMES[kind].map(pattern => folder && newestIn(folder, pattern)).find(Boolean);
   const cards = find('cards');
   if (!cards) {
     throw new Refusal(

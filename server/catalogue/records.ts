@@ -6,6 +6,8 @@ import {messageOf, Refusal} from '../../src/domain/errors';
 /** Real cards stay under 20 KB; a longer line means that the file is something else. */
 const RECORD_LIMIT = 4 * 1024 * 1024;
 
+const CUT_SHORT = 'it is cut short; download it again';
+
 export type Progress = (share: number) => void;
 
 /** Runs `read`, and words any failure as a problem with `file`. */
@@ -13,13 +15,18 @@ export const naming = async <T>(file: string, read: () => T | Promise<T>): Promi
   try {
     return await read();
   } catch (error) {
+    const {code = ''} = error as NodeJS.ErrnoException;
+    // Rows are written as they are read, and a full disk is no fault of the file.
+    if (code.startsWith('SQLITE_')) {
+      throw error;
+    }
     const causes: Record<string, string> = {
       ENOENT: 'there is no such file',
       EISDIR: 'it is a folder',
-      Z_BUF_ERROR: 'it is cut short; download it again',
+      Z_BUF_ERROR: CUT_SHORT,
       Z_DATA_ERROR: 'it is damaged; download it again',
     };
-    const cause = causes[(error as NodeJS.ErrnoException).code ?? ''] ?? messageOf(error);
+    const cause = causes[code] ?? messageOf(error);
     throw new Refusal(`Cannot read ${file}: ${cause}.`);
   }
 };
@@ -37,7 +44,7 @@ const isGzip = (file: string): boolean => {
 };
 
 /** A file's text in pieces, unpacked and without a byte order mark. */
-export async function* textOf(file: string, onProgress?: Progress): AsyncGenerator<string> {
+async function* textOf(file: string, onProgress?: Progress): AsyncGenerator<string> {
   const packed = isGzip(file);
   const {size} = fs.statSync(file);
   const source = fs.createReadStream(file, {highWaterMark: 256 * 1024});
@@ -59,6 +66,9 @@ export const wholeTextOf = async (file: string): Promise<string> => {
     if (whole.length > 16 * RECORD_LIMIT) {
       throw new Error('it is over 64 MB, so it is the wrong file');
     }
+  }
+  if (whole.includes('\uFFFD')) {
+    throw new Error('it is not UTF-8 text; download it again, or save it as UTF-8');
   }
   return whole;
 };
@@ -119,7 +129,7 @@ export const readRecords = async (
     } catch {
       throw new Error(
         isLast && count > 1
-          ? 'it is cut short; download it again'
+          ? CUT_SHORT
           : `${cut === cutLines ? 'line' : 'item'} ${count} is not a JSON object; expected JSON Lines or one JSON array`,
       );
     }
@@ -138,6 +148,8 @@ export const readRecords = async (
   if (cut === cutLines) {
     take(pending, true);
   } else if (cut && !/^\s*(\[\s*)?\]\s*$/.test(pending)) {
-    throw new Error('it is cut short; download it again');
+    throw new Error(
+      count === 0 && /\]\s*$/.test(pending) ? 'it is an array with no objects' : CUT_SHORT,
+    );
   }
 };

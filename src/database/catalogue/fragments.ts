@@ -2,7 +2,7 @@
 
 /** Finds printing `p` by the id in an SQL expression, through its index. */
 export const printingIs = (idExpression: string): string =>
-  `substr(p.id, 1, 8) = substr(${idExpression}, 1, 8) AND p.id = ${idExpression}`;
+  `substr(p.id, 1, 6) = substr(${idExpression}, 1, 6) AND p.id = ${idExpression}`;
 
 /** The printings `p` of card `c`. In key order they are newest first. */
 export const PRINTINGS_OF_CARD =

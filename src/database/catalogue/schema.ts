@@ -100,9 +100,9 @@ export const CATALOGUE_TABLES = `
   );
 `;
 
-// Ids are random, so their first eight characters find a row at a third of a full index's size.
+// Ids are random, so their first six characters find a row at a third of a full index's size.
 export const CATALOGUE_INDEXES = `
-  CREATE INDEX printings_by_id ON printings (substr(id, 1, 8));
+  CREATE INDEX printings_by_id ON printings (substr(id, 1, 6));
   CREATE INDEX printings_by_set ON printings (set_code, set_position);
   CREATE INDEX rules_by_parent ON rules (parent);
 
