@@ -122,7 +122,7 @@ export const build = async (plan: BuildPlan): Promise<void> => {
     }
     fs.writeFileSync(packedCatalogueIn(draft, catalogueSha256), await packing);
     installDraft(draft, dataDir, catalogueSha256);
-    summary.forEach(report.say);
+    summary.forEach(line => report.say(line));
   } finally {
     close();
     fs.rmSync(draft, {recursive: true, force: true});

@@ -149,7 +149,7 @@ export const readRecords = async (
     take(pending, true);
   } else if (cut && !/^\s*(\[\s*)?\]\s*$/.test(pending)) {
     throw new Error(
-      count === 0 && /\]\s*$/.test(pending) ? 'it is an array with no objects' : CUT_SHORT,
+      count === 0 && /^[^{]*\]\s*$/.test(pending) ? 'it is an array with no objects' : CUT_SHORT,
     );
   }
 };
