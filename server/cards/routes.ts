@@ -7,9 +7,9 @@ import {
   PRICE_BATCH_LIMIT,
   quotesSchema,
   rulingsSchema,
-  type CatalogueVersion,
 } from '../../src/domain/cardApi';
-import {factsOf, sha256Of} from '../catalogue/facts';
+import {ApiError} from '../api';
+import {sha256Of, versionOf} from '../catalogue/facts';
 import {catalogueFileIn, liveDataFileIn, mediaFolderIn, packedCatalogueIn} from '../locations';
 import {imageTypeOf, listedOrigins} from './imageSource';
 import {openLiveData} from './liveData';
@@ -25,9 +25,6 @@ const tags = ['Cards'];
 const FOR_AN_HOUR = 'public, max-age=3600';
 const FOR_A_MONTH = 'public, max-age=2592000';
 
-const failure = (statusCode: number, message: string, cause?: unknown): Error =>
-  Object.assign(new Error(message, {cause}), {statusCode});
-
 const acceptsGzip = (header: string = ''): boolean =>
   header.split(',').some(entry => /^\s*gzip\s*(;\s*q=(1|0\.\d*[1-9])[\d.]*\s*)?$/i.test(entry));
 
@@ -35,11 +32,6 @@ const acceptsGzip = (header: string = ''): boolean =>
 const isUnchanged = (reply: FastifyReply, tag: string): boolean => {
   reply.header('etag', `"${tag}"`);
   return reply.request.headers['if-none-match']?.includes(`"${tag}"`) ?? false;
-};
-
-const versionOf = (file: string): CatalogueVersion => {
-  const bytes = fs.readFileSync(file);
-  return {...factsOf(file), bytes: bytes.length, sha256: sha256Of(bytes)};
 };
 
 const priceQuery = z.object({
@@ -115,7 +107,7 @@ export const cardRoutes: FastifyPluginAsyncZod<CardRouteOptions> = async (app, {
     async (request, reply) => {
       const rulings = live.current().rulingsOf(request.params.id);
       if (!rulings) {
-        throw failure(404, 'This server has no card with that id.');
+        throw new ApiError(404, 'This server has no card with that id.');
       }
       return reply.header('cache-control', FOR_AN_HOUR).send(rulings);
     },
@@ -146,10 +138,11 @@ export const cardRoutes: FastifyPluginAsyncZod<CardRouteOptions> = async (app, {
     },
     async (request, reply) => {
       const bytes = await imageNamed(request.params.name).catch((error: unknown) => {
-        throw failure(502, 'The picture could not be fetched. Try again later.', error);
+        request.log.warn({err: error}, 'picture not fetched');
+        throw new ApiError(502, 'The picture could not be fetched. Try again later.');
       });
       if (!bytes) {
-        throw failure(404, 'This server has no such picture.');
+        throw new ApiError(404, 'This server has no such picture.');
       }
       reply.header('cache-control', FOR_A_MONTH);
       return isUnchanged(reply, sha256Of(bytes))

@@ -1,5 +1,7 @@
 import {createHash} from 'node:crypto';
+import fs from 'node:fs';
 import Sqlite from 'better-sqlite3';
+import type {CatalogueVersion} from '../../src/domain/cardApi';
 
 export interface BuiltFacts {
   version: string;
@@ -59,3 +61,10 @@ export const buildRecordIfAny = (liveDataFile: string): BuildRecord | undefined 
   );
 
 export const sha256Of = (bytes: Buffer): string => createHash('sha256').update(bytes).digest('hex');
+
+/** What an app needs to know before it takes a catalogue file. */
+export const versionOf = (file: string): CatalogueVersion => {
+  const bytes = fs.readFileSync(file);
+  const {version, updatedAt, schema, sample} = factsOf(file);
+  return {version, updatedAt, schema, sample, bytes: bytes.length, sha256: sha256Of(bytes)};
+};
