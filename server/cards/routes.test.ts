@@ -30,7 +30,7 @@ const get = (url: string, headers = {}) => app.inject({url, headers});
 
 const start = async (cards: unknown[], env = {}) => {
   await shop.buildCards(cards);
-  app = await buildServer({dataDir: shop.dataDir, env});
+  app = await buildServer({dataDir: shop.dataDir, env: {LOG_LEVEL: 'error', ...env}});
 };
 
 beforeEach(() => {
