@@ -37,8 +37,8 @@ export const manualClock = (start: number) => {
   };
 };
 
-export const databaseOwnedBy = async (userId: string, clock?: () => number) => {
-  const db = await openTestDatabase('sample', {clock});
+export const databaseOwnedBy = async (userId: string) => {
+  const db = await openTestDatabase('sample');
   await db.write(tx => changeOwner(tx, userId, 'merge'));
   return db;
 };

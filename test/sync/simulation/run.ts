@@ -1,11 +1,13 @@
+import type {Database} from '../../../src/database/connection';
 import {QUEUE_START, readBatch} from '../../../src/database/sync/records';
-import {readSyncState} from '../../../src/database/sync/state';
+import {changeOwner, readSyncState} from '../../../src/database/sync/state';
 import {Refusal} from '../../../src/domain/errors';
 import type {WireRecord} from '../../../src/domain/sync/wire';
 import {startSyncEngine} from '../../../src/services/sync/engine';
 import {transportOver, type SyncTransport} from '../../../src/services/sync/transport';
+import {openTestDatabase} from '../../support/catalogues';
 import {signIn, type Sent} from '../apiClient';
-import {databaseOwnedBy, everyRow, manualClock, settle} from '../device';
+import {everyRow, manualClock, settle} from '../device';
 import {createStandIn} from '../standIn';
 import {chanceFrom} from './chance';
 import {EDITS, type Editor} from './edits';
@@ -20,6 +22,19 @@ interface Packet {
   arrive(): Promise<void>;
   lose(): void;
 }
+
+/** Opening a database costs more than a run does, so the same three are wiped for each. */
+const phones: {db: Database; now: () => number}[] = [];
+
+const wipedDatabase = async (index: number, userId: string, now: () => number) => {
+  phones[index] ??= {
+    db: await openTestDatabase('sample', {clock: () => phones[index]?.now() ?? 0}),
+    now,
+  };
+  const {db} = Object.assign(phones[index], {now});
+  await db.write(tx => changeOwner(tx, userId, 'discard'));
+  return db;
+};
 
 /** Three devices edit and sync one account over a bad network, which then mends. */
 export const simulate = async (seed: number) => {
@@ -49,9 +64,9 @@ export const simulate = async (seed: number) => {
       }
     });
 
-  const openDevice = async () => {
+  const openDevice = async (index: number) => {
     const skew = chance.pick([0, 0, DAY_MS, -DAY_MS])!;
-    const db = await databaseOwnedBy(user.userId, () => clock.now() + skew);
+    const db = await wipedDatabase(index, user.userId, () => clock.now() + skew);
     const boot = () => {
       let isRunning = true;
       const transport: SyncTransport = {
@@ -81,7 +96,7 @@ export const simulate = async (seed: number) => {
     };
     return {db, boot, app: boot(), editor: {chance, undoable: null} as Editor};
   };
-  const devices = [await openDevice(), await openDevice(), await openDevice()];
+  const devices = [await openDevice(0), await openDevice(1), await openDevice(2)];
 
   const edit = async ({db, editor}: (typeof devices)[number]) => {
     await db
@@ -129,10 +144,7 @@ export const simulate = async (seed: number) => {
     rows: await Promise.all(devices.map(({db}) => everyRow(db))),
     pending: await Promise.all(devices.map(async ({db}) => (await readSyncState(db)).pendingCount)),
   };
-  for (const {app, db} of devices) {
-    app.kill();
-    await db.close();
-  }
+  devices.forEach(device => device.app.kill());
   return outcome;
 };
 
