@@ -85,6 +85,10 @@ export const pageOf = (writes: readonly Write[], since: number, size: number): P
   };
 };
 
+/** How many records it counts as against the account's limit: one for each 1,000 characters. */
+export const weightOf = (data: Version['data']): number =>
+  Math.ceil(JSON.stringify(data).length / 1000);
+
 const slotOf = (kind: Kind, id: string): string => `${kind} ${id}`;
 
 /** The working copy of one push: it reads each record once, and collects those to write back. */
@@ -92,8 +96,8 @@ export class Ledger {
   private readonly known = new Map<string, Held | null>();
   /** In the order in which they were last changed. */
   readonly changed = new Set<Held>();
-  /** How many of the changed records are new to the account. */
-  added = 0;
+  /** What the changes add to the account's weight. */
+  growth = 0;
 
   constructor(private readonly source: RecordSource) {}
 
@@ -144,7 +148,7 @@ export class Ledger {
   add<K extends Kind>(version: Version<K>): Held<K> {
     const record = heldFrom(version);
     this.known.set(slotOf(record.kind, record.id), record);
-    this.added++;
+    this.growth += weightOf(record.data);
     this.resend(record);
     return record;
   }
@@ -152,6 +156,7 @@ export class Ledger {
   /** Takes a device's newer version. */
   replace<K extends Kind>(record: Held<K>, {updatedAt, deleted, data}: Version<K>): void {
     const shownAt = Math.max(updatedAt, record.shownAt);
+    this.growth += data ? weightOf(data) - weightOf(record.data) : 0;
     Object.assign(record, {updatedAt, shownAt, deleted, data: data ?? record.data});
     this.resend(record);
   }

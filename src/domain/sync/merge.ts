@@ -4,6 +4,7 @@ import {
   isShown,
   Ledger,
   lookupKeyOf,
+  weightOf,
   type Held,
   type RecordSource,
   type Write,
@@ -13,7 +14,7 @@ import {editMergedTag, joinEqualTags, withCurrentTags} from './mergeTags';
 import {KINDS, readPushed, type Kind, type Rejection, type Version} from './wire';
 
 /** A clock set to the wrong day keeps its stamps. One further ahead gets the server's time. */
-export const STAMP_LEAD_LIMIT_MS = 48 * 3_600_000;
+const STAMP_LEAD_LIMIT_MS = 48 * 3_600_000;
 const WILD_STAMPS_KEPT = 16;
 
 export interface Account {
@@ -146,8 +147,9 @@ export const mergePush = async (
       ),
     );
     for (const version of ofKind) {
-      const isFull = account.recordCount + ledger.added >= context.recordLimit;
-      if (isFull && !(await ledger.get(kind, version.id))) {
+      const held = await ledger.get(kind, version.id);
+      const growth = weightOf(version.data) - (held ? weightOf(held.data) : 0);
+      if (growth > 0 && account.recordCount + ledger.growth + growth > context.recordLimit) {
         const limit = groupDigits(context.recordLimit);
         rejected.push({id: version.id, reason: `An account holds at most ${limit} records.`});
       } else {
@@ -174,7 +176,7 @@ export const mergePush = async (
     writes,
     account: {
       position: writes[writes.length - 1]?.position ?? account.position,
-      recordCount: account.recordCount + ledger.added,
+      recordCount: account.recordCount + ledger.growth,
     },
   };
 };

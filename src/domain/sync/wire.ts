@@ -25,7 +25,7 @@ export type Kind = (typeof KINDS)[number];
 const PUSH_RECORD_LIMIT = 10_000;
 export const PUSH_BYTE_LIMIT = 8 * 1024 * 1024;
 /** Characters of JSON in one record's `data`. */
-export const RECORD_SIZE_LIMIT = 100_000;
+const RECORD_SIZE_LIMIT = 32_000;
 
 export const idSchema = z
   .string()

@@ -157,6 +157,20 @@ export const recordContract = (client: () => AxiosInstance) => {
     expect(await user.push({...lists[0]!, updatedAt: at(1), deleted: true})).toEqual([]);
   });
 
+  it('counts a large record as several', async () => {
+    const tagIds = Array.from({length: 300}, (_, index) => `${'t'.repeat(40)}${index}`);
+    const entry = record('collectionEntry', {
+      cardId: 'c',
+      quantity: 1,
+      condition: 'NM',
+      foil: false,
+    });
+    expect(await user.push(entry, ...wishlists(RECORD_LIMIT - 10))).toEqual([]);
+    expect(await user.push(edited(entry, 1, {tagIds}))).toMatchObject([
+      {reason: expect.stringMatching(/at most 5,000/)},
+    ]);
+  });
+
   it('misses no record when pulls run among pushes', async () => {
     const lists = wishlists(60);
     let isPushing = true;

@@ -19,7 +19,7 @@ const PAGE_SIZE = 4;
 
 /** A request on its way to the server, or its reply on the way back. */
 interface Packet {
-  arrive(): Promise<void>;
+  arrive(): Promise<unknown>;
   lose(): void;
 }
 
@@ -60,7 +60,7 @@ export const simulate = async (seed: number) => {
       packets.push({arrive, lose});
       if (chance.below(5) === 0) {
         // A second copy, which may turn up much later.
-        packets.push({arrive: async () => void (await call()), lose: () => undefined});
+        packets.push({arrive: call, lose: () => undefined});
       }
     });
 
