@@ -9,6 +9,9 @@ import ResultRow from './ResultRow';
 // The browser would take the jump to the top for a drag, and end the typing.
 const DISMISS = Platform.OS === 'web' ? 'none' : 'on-drag';
 
+/** The phone's default. The browser's is twice this, and each keystroke redraws all of it. */
+const DRAW_DISTANCE = 250;
+
 // By position, so that each keystroke refills the rows on screen in place.
 const keyOf = (_: SearchHit, index: number): string => String(index);
 
@@ -51,6 +54,7 @@ const ResultList = ({found, onEndNear, onPress, onLongPress, renderAction, listR
       data={found.rows}
       renderItem={renderItem}
       keyExtractor={keyOf}
+      drawDistance={DRAW_DISTANCE}
       onEndReached={onEndNear}
       onEndReachedThreshold={4}
       keyboardDismissMode={DISMISS}

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import type {SearchHit} from '../../database/search';
 import {dollars} from '../../domain/money';
 import {matchingLine} from '../../domain/search/highlight';
+import {useIsOwned} from '../../hooks/useOwned';
 import {makeStyles, raised, space} from '../../theme';
 import AppText from '../AppText';
 import CardFacts, {spokenCard} from '../CardFacts';
@@ -24,6 +25,8 @@ interface Props {
 const ResultRow = ({card, text, onPress, onLongPress, action}: Props) => {
   const styles = useStyles();
   const match = matchingLine(card, text);
+  // Asked here, so that the many rows of unowned cards start no reads of their own.
+  const isOwned = useIsOwned(card.oracleId);
   const handleLongPress = onLongPress && ((): void => onLongPress(card));
   return (
     <View testID="result" style={styles.card}>
@@ -52,7 +55,7 @@ const ResultRow = ({card, text, onPress, onLongPress, action}: Props) => {
               style={styles.match}
             />
           )}
-          <OwnedLine oracleId={card.oracleId} tagLimit={3} />
+          {isOwned && <OwnedLine oracleId={card.oracleId} tagLimit={3} />}
         </CardFacts>
       </Touchable>
       {action && <View style={styles.action}>{action}</View>}
