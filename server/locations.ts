@@ -4,19 +4,12 @@ import path from 'node:path';
 
 const PACKAGE_NAME = 'card-companion';
 
-// Compiled code lies deeper than its source, and its folder may have a nameless package.json.
-const findRoot = (folder: string): string => {
-  const manifest = path.join(folder, 'package.json');
-  if (fs.existsSync(manifest) && JSON.parse(fs.readFileSync(manifest, 'utf8')).name) {
-    return folder;
-  }
-  if (folder === path.dirname(folder)) {
-    throw new Error(`There is no package.json above ${__dirname}.`);
-  }
-  return findRoot(path.dirname(folder));
-};
+const CODE_ROOT = path.resolve(__dirname, '..');
 
-export const PROJECT_ROOT = findRoot(__dirname);
+/** Compiled code runs from dist/node. */
+export const PROJECT_ROOT = CODE_ROOT.endsWith(path.join(path.sep, 'dist', 'node'))
+  ? path.resolve(CODE_ROOT, '..', '..')
+  : CODE_ROOT;
 
 export const WEB_ROOT = path.join(PROJECT_ROOT, 'dist', 'web');
 
