@@ -23,4 +23,5 @@ export const typeScale = {
   label: {fontSize: 14, fontWeight: '600'},
   secondary: {fontSize: 14},
   caption: {fontSize: 12},
+  chart: {fontSize: 10},
 } satisfies Record<string, TextStyle>;

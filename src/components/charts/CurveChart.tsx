@@ -26,7 +26,11 @@ const CurveChart = ({counts}: Props) => {
             role="img"
             aria-label={`Mana value ${name}: ${countOf(count, 'card')}`}
             style={styles.column}>
-            <AppText variant="caption" tone="text" numberOfLines={1} maxFontSizeMultiplier={1}>
+            <AppText
+              variant={most < 1000 ? 'caption' : 'chart'}
+              tone="text"
+              allowFontScaling={false}
+              style={styles.count}>
               {groupDigits(count)}
             </AppText>
             <Svg width="100%" height={height}>
@@ -49,7 +53,9 @@ const CurveChart = ({counts}: Props) => {
 
 const styles = StyleSheet.create({
   chart: {flexDirection: 'row', alignItems: 'flex-end', gap: space.xs},
-  column: {flex: 1, alignItems: 'center', gap: space.xs},
+  // A count in the thousands is wider than its column on a narrow phone.
+  count: {width: 64, textAlign: 'center'},
+  column: {flex: 1, minWidth: 0, alignItems: 'center', gap: space.xs},
 });
 
 export default CurveChart;
