@@ -119,6 +119,8 @@ const readCard = (raws: RawCard[], user: UserData) => {
     sortName: words(card.name).join(' ') || card.name,
     names: unique(names).map(name => words(name).join(' ')),
     texts: faces.map(face => words(face.oracle_text ?? '').join(' ')),
+    // Within a phrase, a symbol does not stand for its letters.
+    prose: faces.map(face => words(face.oracle_text?.replace(/\{.*?\}/g, ' 0 ') ?? '').join(' ')),
     oracleId: card.oracle_id!,
     isExtra: EXTRAS.includes(card.layout) || card.type_line === 'Card',
     isOwned: printings.some(printing => user.owned.has(printing.id)),
@@ -263,11 +265,15 @@ const textRanker = (text: string) => {
     const pattern = / \S\S?$/.test(phrase) ? ` ${phrase} ` : ` ${phrase}`;
     return (line: string) => ` ${line} `.includes(pattern);
   };
-  return ({names, texts}: NaiveCard) => {
+  return ({names, texts, prose}: NaiveCard) => {
     const inName = (phrase: string) =>
       names.some(begins(phrase)) ||
       (/^\S{3,}$/.test(phrase) && names.some(name => name.includes(phrase)));
-    if (!wanted.every(phrase => inName(phrase) || texts.some(begins(phrase)))) {
+    if (
+      !wanted.every(
+        phrase => inName(phrase) || (phrase.includes(' ') ? prose : texts).some(begins(phrase)),
+      )
+    ) {
       return -1;
     }
     return whole === ''

@@ -105,8 +105,8 @@ const randomText = (cards: NaiveCard[]) => {
       const typed = run.slice(style === 'inside' ? 1 : 0, Math.max(1, run.length - cut));
       return style === 'quoted' ? `"${typed}"` : typed.toUpperCase();
     })
-    // In a phrase, signs and symbols count, and the naive reading has neither.
-    .filter(text => !text.startsWith('"') || !/\d|[ "](?:[b-z]|tk|hr|chaos)[ "]/.test(text));
+    // In a phrase the signs of numbers count, which the naive reading does not know.
+    .filter(text => !text.startsWith('"') || !/\d|[ "]x[ "]/.test(text));
   return fc.array(piece, {minLength: 1, maxLength: 2}).map(pieces => pieces.join(' '));
 };
 
