@@ -3,28 +3,33 @@ import {Refusal} from '../domain/errors';
 import {readCatalogueBytes} from './catalogueFiles.web';
 import type {Reply, Request} from './sqliteWorker.web';
 
-/** A reload frees the lock at once; only a page that lives on keeps it this long. */
-const OTHER_TAB_AFTER_MS = 2500;
+// A reload frees the lock within a moment. Tries are counted, not timed, so that a slow machine
+// is never taken for another tab.
+const LOCK_TRIES = 10;
+const LOCK_RETRY_MS = 200;
 
-/** Makes this the only tab with the user's data open, until the result is called. */
-const claimForThisTab = (): Promise<() => void> =>
+const lockIfFree = (): Promise<(() => void) | null> =>
   new Promise((resolve, reject) => {
     navigator.locks
-      .request(
-        'open-tab',
-        {signal: AbortSignal.timeout(OTHER_TAB_AFTER_MS)},
-        () => new Promise<void>(release => resolve(release)),
+      .request('open-tab', {ifAvailable: true}, lock =>
+        lock ? new Promise<void>(release => resolve(release)) : resolve(null),
       )
-      .catch((error: Error) =>
-        reject(
-          error.name === 'TimeoutError'
-            ? new Refusal(
-                'It is open in another tab or window. Carry on there, or close that one and retry.',
-              )
-            : error,
-        ),
-      );
+      .catch(reject);
   });
+
+/** Makes this the only tab with the user's data open, until the result is called. */
+const claimForThisTab = async (): Promise<() => void> => {
+  for (let tries = 0; tries < LOCK_TRIES; tries++) {
+    const release = await lockIfFree();
+    if (release) {
+      return release;
+    }
+    await new Promise(resolve => setTimeout(resolve, LOCK_RETRY_MS));
+  }
+  throw new Refusal(
+    'It is open in another tab or window. Carry on there, or close that one and retry.',
+  );
+};
 
 /** Answers at once; a failure to start shows in the first statement. */
 const workerDriver = (storage: 'lasting' | 'scratch', onClosed?: () => void): SqlDriver => {

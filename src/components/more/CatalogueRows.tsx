@@ -9,7 +9,7 @@ import Icon from '../Icon';
 import MenuRow from '../MenuRow';
 
 const WORDS = {
-  idle: 'New cards also arrive by themselves, at most daily',
+  idle: 'Also checked daily when online',
   checking: 'Checking…',
   upToDate: 'You have the latest cards',
   updated: 'Updated. You have the latest cards',

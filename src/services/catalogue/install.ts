@@ -18,6 +18,9 @@ export interface Offer {
   fetch(onProgress: OnProgress): Promise<CatalogueDraft>;
 }
 
+/** Longer than other reads: a browser's first start has nothing to show without the answer. */
+const VERSION_TIMEOUT_MS = 20_000;
+
 const DAMAGED = 'The new card database arrived damaged. Try again later.';
 
 const explained = async <Result>(advice: string, work: () => Promise<Result>): Promise<Result> => {
@@ -30,7 +33,7 @@ const explained = async <Result>(advice: string, work: () => Promise<Result>): P
 
 export const serverOffer = async (): Promise<Offer> => {
   const {data} = await explained('The server could not be reached. Check your connection.', () =>
-    http.get<unknown>('/catalogue/version'),
+    http.get<unknown>('/catalogue/version', {timeout: VERSION_TIMEOUT_MS}),
   );
   const {data: release} = catalogueVersionSchema.safeParse(data);
   if (!release) {
