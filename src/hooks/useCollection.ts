@@ -32,6 +32,7 @@ import {appDatabase} from '../services/startup';
 import {followTag} from '../stores/collectionView';
 import {offerUndo, showToast} from '../stores/toast';
 import {useUserQuery} from './queries';
+import {useLiveRead} from './useLiveRead';
 
 const KEEP = {keepPrevious: true};
 
@@ -48,10 +49,8 @@ export const useCollectionPage = (
   const listing = JSON.stringify([filter, sort]);
   const [grown, setGrown] = useState({listing, limit: FIRST_PAGE});
   const limit = grown.listing === listing ? grown.limit : FIRST_PAGE;
-  const query = useUserQuery(
-    ['collection', listing, limit],
-    db => db.read(sql => readCollectionPage(sql, filter, sort, limit)),
-    KEEP,
+  const query = useLiveRead(['user', 'collection', listing, limit], db =>
+    db.read(sql => readCollectionPage(sql, filter, sort, limit)),
   );
   const loadMore = (): void => {
     if (query.data?.entries.length === limit) {

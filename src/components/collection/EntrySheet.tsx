@@ -42,6 +42,15 @@ const CONDITION_OPTIONS = CONDITIONS.map(value => ({
 
 const SUGGESTED_TAGS = 8;
 
+const finishWords = ({plainCents, foilCents, onlyFinish}: PrintingOffer): string | undefined => {
+  if (onlyFinish !== null) {
+    return onlyFinish === 'foil' ? 'Only printed in foil' : 'Not printed in foil';
+  }
+  return plainCents === null && foilCents === null
+    ? undefined
+    : `Normal ${dollars(plainCents)} · Foil ${dollars(foilCents)}`;
+};
+
 interface Props {
   control: SheetControl;
   title: string;
@@ -193,16 +202,6 @@ const EntrySheet = (props: Props) => {
       />
     </Sheet>
   );
-};
-
-const finishWords = ({plainCents, foilCents, onlyFinish}: PrintingOffer): string => {
-  const [plain, foil] = [`Normal ${dollars(plainCents)}`, `Foil ${dollars(foilCents)}`];
-  if (onlyFinish === null) {
-    return `${plain} · ${foil}`;
-  }
-  return onlyFinish === 'foil'
-    ? `${foil} · only printed in foil`
-    : `${plain} · not printed in foil`;
 };
 
 const styles = StyleSheet.create({

@@ -94,10 +94,12 @@ export const readCollectionPage = async (
   };
 };
 
+/** In order, so that each batch of quotes is written to a few neighbouring pages. */
 export const readOwnedCardIds = async (sql: Sql): Promise<string[]> =>
   JSON.parse(
     (await sql.first<{ids: string}>(
-      'SELECT json_group_array(DISTINCT card_id) AS ids FROM holdings',
+      `SELECT json_group_array(card_id) AS ids
+       FROM (SELECT DISTINCT card_id FROM holdings ORDER BY card_id)`,
     ))!.ids,
   ) as string[];
 
