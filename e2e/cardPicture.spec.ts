@@ -101,8 +101,8 @@ test('every layout shows all of its faces, and turns or flips without being squa
   const cards = await db.all<{id: string; name: string; layout: string; hasBack: number}>(
     `SELECT p.id, c.name, c.layout, p.has_back AS hasBack, min(p.printing_key)
      FROM cat.cards c JOIN cat.printings p USING (card_key)
-     WHERE NOT (c.layout = 'transform' AND c.type_line LIKE 'Battle%')
-       AND c.card_key NOT IN (SELECT card_key FROM cat.cards WHERE faces LIKE '%Aftermath%')
+     WHERE (c.layout = 'battle' OR c.type_line NOT LIKE 'Battle%')
+       AND c.keywords NOT LIKE '%Aftermath%'
      GROUP BY c.layout, p.has_back`,
   );
   await db.close();

@@ -1,6 +1,6 @@
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {cornerOf} from '../../domain/abilities';
-import {COLORS, colorsOfMask, type Face} from '../../domain/card';
+import {COLORS, colorsOfMask} from '../../domain/card';
 import {faceOn, type CardDetail, type Side} from '../../domain/cardDetail';
 import type {Size} from '../../domain/zoom';
 import type {Picture} from '../../hooks/usePicture';
@@ -20,9 +20,9 @@ const CAPTIONS = {
 };
 
 /** By the colours in the cost. A land or a back face has none, and goes by the card's identity. */
-const frameOf = (face: Face, identity: number): keyof typeof CARD_COLORS.frames => {
-  const [first = 'C', second] = face.manaCost
-    ? COLORS.filter(color => face.manaCost.includes(color))
+const frameOf = (cost: string, identity: number): keyof typeof CARD_COLORS.frames => {
+  const [first = 'C', second] = cost
+    ? COLORS.filter(color => cost.includes(color))
     : colorsOfMask(identity);
   return second ? 'multicolor' : first;
 };
@@ -38,7 +38,9 @@ interface Props {
 const CardPlaceholder = ({card, side, size, picture: {state, retry}}: Props) => {
   const colors = useColors();
   const face = faceOn(card, side);
-  const frame = frameOf(face, card.identity);
+  // A split, flip or adventure card has all of its faces on the one side.
+  const shown = card.hasBack ? face : card;
+  const frame = frameOf(shown.manaCost, card.identity);
   const corner = cornerOf(face);
   // The drawing has a fixed size, and the same words follow below it in the reader's own.
   const ink = {tone: 'onPale', allowFontScaling: false} as const;
@@ -53,9 +55,11 @@ const CardPlaceholder = ({card, side, size, picture: {state, retry}}: Props) => 
       <View style={[styles.frame, {backgroundColor: CARD_COLORS.frames[frame]}]}>
         <View aria-hidden style={styles.plate}>
           <AppText variant="label" numberOfLines={2} style={styles.words} {...ink}>
-            {face.name}
+            {shown.name}
           </AppText>
-          <CostSymbols cost={face.manaCost} size={14} />
+          <View style={styles.cost}>
+            <CostSymbols cost={shown.manaCost} size={14} />
+          </View>
         </View>
         <View
           style={[
@@ -66,7 +70,7 @@ const CardPlaceholder = ({card, side, size, picture: {state, retry}}: Props) => 
         </View>
         <View aria-hidden style={styles.plate}>
           <AppText variant="caption" numberOfLines={1} style={styles.words} {...ink}>
-            {face.typeLine}
+            {shown.typeLine}
           </AppText>
         </View>
         <View style={styles.textBox}>
@@ -112,6 +116,7 @@ const styles = StyleSheet.create({
     backgroundColor: CARD_COLORS.plate,
   },
   words: {flex: 1, fontWeight: '600'},
+  cost: {maxWidth: '50%'},
   art: {
     ...outlined,
     flex: 5,

@@ -76,7 +76,7 @@ const GameSymbol = ({symbol, size = 18}: Props) => {
   return (
     <Svg
       role="img"
-      aria-label={look.words}
+      accessibilityLabel={look.words}
       pointerEvents="none"
       width={size * look.aspect}
       height={size}
