@@ -42,7 +42,7 @@ export interface FoundCards {
   rows: SearchHit[];
 }
 
-interface CardSearch {
+interface PagedCards {
   found: FoundCards | undefined;
   isBehind: boolean;
   error: Error | null;
@@ -50,7 +50,7 @@ interface CardSearch {
   retry: () => void;
 }
 
-export const useCardSearch = (query: SearchQuery): CardSearch => {
+export const useCardSearch = (query: SearchQuery): PagedCards => {
   const {data, isPlaceholderData, error, fetchNextPage, refetch} = useInfiniteQuery({
     ...LOCAL_QUERY,
     queryKey: keyOf('cards', query),
