@@ -2,6 +2,8 @@ import {fireEvent, render, screen} from '@testing-library/react-native';
 import CostSymbols from './CostSymbols';
 import SymbolText from './SymbolText';
 
+jest.mock('../../platform/keyValue', () => ({settingsStore: {getItem: () => null}}));
+
 test("a phone's screen reader hears the whole text, with its symbols as words", () => {
   render(<SymbolText text="{T}: Add {G}{NEW}." />);
   expect(screen.getByLabelText('tap: Add green mana, NEW.')).toHaveTextContent(': Add {NEW}.');
