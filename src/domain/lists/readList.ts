@@ -1,6 +1,6 @@
 import {Refusal} from '../errors';
 import {groupDigits} from '../wording';
-import type {CardList, ImportTarget} from './rows';
+import type {ParsedList, ImportTarget} from './rows';
 import {findHeader} from './tableHeader';
 import {readTable} from './tableList';
 import {readTextList} from './textList';
@@ -56,7 +56,7 @@ const linesOf = (text: string): string[] => {
 };
 
 /** Reads a deck list or a table of cards, or throws a `Refusal` that names the cause and the fix. */
-export const readList = (text: string, target: ImportTarget): CardList => {
+export const readList = (text: string, target: ImportTarget): ParsedList => {
   refuseOversize(text.length);
   refuseWrongKind(text);
   const lines = linesOf(text[0] === '\uFEFF' ? text.slice(1) : text);

@@ -37,7 +37,7 @@ export interface RowBatch {
   share: number;
 }
 
-export interface CardList {
+export interface ParsedList {
   title: string | null;
   unusedColumns: string[];
   /** Our own export: an id that the catalogue lacks is a card from another catalogue, and is kept. */

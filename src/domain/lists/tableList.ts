@@ -4,7 +4,7 @@ import {aliasKey, foilOf, gradesFor, isYes, NOT_OWNED_FOLDERS, SECTIONS} from '.
 import type {Field} from './aliases';
 import {quantityOf, remembered, splitTags, unguarded} from './cells';
 import {SKIP_REASONS} from './rows';
-import type {CardList, ImportTarget, ListRow, RowBatch, UnreadCells} from './rows';
+import type {ParsedList, ImportTarget, ListRow, RowBatch, UnreadCells} from './rows';
 import type {TableHeader} from './tableHeader';
 import {recordBatches, type TableRecord} from './tableRecords';
 
@@ -187,7 +187,7 @@ export const readTable = (
   lines: readonly string[],
   header: TableHeader,
   target: ImportTarget,
-): CardList => {
+): ParsedList => {
   const used = USED[target].flatMap(field =>
     GATHERED.includes(field) ? header.columns[field] : header.columns[field].slice(0, 1),
   );

@@ -1,7 +1,7 @@
 import {nameKey} from '../folding';
 import {aliasKey, SECTIONS, type Section} from './aliases';
 import {BATCH_LINES, SKIP_REASONS} from './rows';
-import type {CardList, ImportTarget, ListRow, RowBatch} from './rows';
+import type {ParsedList, ImportTarget, ListRow, RowBatch} from './rows';
 import {readTextLine} from './textLine';
 
 const COMMANDER_DECK_SIZE = 100;
@@ -114,7 +114,7 @@ const titleOf = (lines: readonly string[]): string | null => {
   return opening.map(line => pattern.exec(line)?.[1]).find(Boolean) ?? null;
 };
 
-export const readTextList = (lines: readonly string[], target: ImportTarget): CardList => ({
+export const readTextList = (lines: readonly string[], target: ImportTarget): ParsedList => ({
   title: titleOf(lines),
   unusedColumns: [],
   keepsUnknownIds: false,
