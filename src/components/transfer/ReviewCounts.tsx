@@ -1,9 +1,8 @@
-import {View} from 'react-native';
 import type {Review} from '../../domain/lists/review';
 import {groupDigits} from '../../domain/wording';
-import {makeStyles, space} from '../../theme';
 import Chip from '../Chip';
 import ChipGroup from '../ChipGroup';
+import Toolbar from '../Toolbar';
 
 const GROUPS = ['matched', 'unmatched', 'skipped', 'guessed'] as const;
 export type LineGroup = (typeof GROUPS)[number];
@@ -17,27 +16,21 @@ interface Props {
 
 /** How many lines are in each state. A tap shows only those. */
 const ReviewCounts = ({review, chosen, onChoose}: Props) => (
-  <View style={useStyles().strip}>
-    <ChipGroup scrolls>
-      {GROUPS.filter(group => group === 'matched' || review[group].length > 0).map(group => (
-        <Chip
-          key={group}
-          label={`${groupDigits(review[group].length)} ${group}`}
-          selected={group === chosen}
-          onPress={() => onChoose(group === chosen ? null : group)}
-        />
-      ))}
-    </ChipGroup>
-  </View>
+  <Toolbar
+    below={
+      <ChipGroup scrolls>
+        {GROUPS.filter(group => group === 'matched' || review[group].length > 0).map(group => (
+          <Chip
+            key={group}
+            label={`${groupDigits(review[group].length)} ${group}`}
+            selected={group === chosen}
+            onPress={() => onChoose(group === chosen ? null : group)}
+          />
+        ))}
+      </ChipGroup>
+    }>
+    {null}
+  </Toolbar>
 );
-
-const useStyles = makeStyles(colors => ({
-  strip: {
-    paddingVertical: space.xs,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-}));
 
 export default ReviewCounts;
