@@ -20,6 +20,8 @@ const COMPILED = [
   'fastify-type-provider-zod',
 ];
 const transformIgnorePatterns = [`node_modules/(?!(.*/node_modules/)?(${COMPILED.join('|')})/)`];
+const SQLITE_ERRORS = '<rootDir>/test/support/sqliteErrors.js';
+const modulePathIgnorePatterns = ['<rootDir>/(dist|.cache)/'];
 
 module.exports = {
   globalSetup: '<rootDir>/test/support/buildCatalogues.ts',
@@ -29,6 +31,7 @@ module.exports = {
     {
       displayName: 'node',
       testEnvironment: 'node',
+      setupFiles: [SQLITE_ERRORS],
       testMatch: ['<rootDir>/{src,server,scripts,test}/**/*.test.ts'],
       transform: {
         '\\.(ts|m?js)$': [
@@ -43,14 +46,16 @@ module.exports = {
         ],
       },
       transformIgnorePatterns,
+      modulePathIgnorePatterns,
     },
     {
       displayName: 'phone',
       preset: '@react-native/jest-preset',
       resolver: 'react-native-reanimated/jest/resolver.js',
-      setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+      setupFiles: ['react-native-gesture-handler/jestSetup.js', SQLITE_ERRORS],
       testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
       transformIgnorePatterns,
+      modulePathIgnorePatterns,
     },
   ],
 };

@@ -33,12 +33,13 @@ const insist = (condition: unknown, fault: string): void => {
 
 /** A package with an `android` or `ios` folder has native code. */
 const nativePackages = (): string[] =>
-  Object.keys(manifest.dependencies).filter(name =>
+  Object.keys({...manifest.dependencies, ...manifest.devDependencies}).filter(name =>
     PLATFORMS.some(platform => fs.existsSync(installed(name, platform))),
   );
 
 const checkAutolinking = async (): Promise<string> => {
   const {dependencies} = JSON.parse(await reactNative('config'));
+  insist(nativePackages().length > 0, 'No native package is installed.');
   for (const name of nativePackages()) {
     for (const platform of PLATFORMS) {
       insist(dependencies[name]?.platforms[platform], `${name} is not linked on ${platform}.`);

@@ -1,18 +1,11 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import {factsOf, sha256Of} from '../server/catalogue/facts';
+import {factsOf, versionOf} from '../server/catalogue/facts';
 import {CATALOGUE_SCHEMA} from '../src/database/catalogue/schema';
-import type {CatalogueVersion} from '../src/domain/cardApi';
 import {Refusal} from '../src/domain/errors';
 import {countOf, groupDigits} from '../src/domain/wording';
 
 const PRINTINGS_A_RELEASE_EXCEEDS = 80_000;
-
-/** What `GET /catalogue/version` would say of the file. */
-export const describeCatalogue = (file: string): CatalogueVersion => {
-  const bytes = fs.readFileSync(file);
-  return {...factsOf(file), bytes: bytes.length, sha256: sha256Of(bytes)};
-};
 
 /** Refuses, with every reason, a catalogue or an API address that must not go to users. */
 export const checkRelease = (catalogueFile: string, apiAddress: string): void => {
@@ -42,5 +35,5 @@ export const packAssets = (catalogueFile: string, folder: string): void => {
   const packed = path.join(folder, 'catalogue.sqlite');
   fs.mkdirSync(folder, {recursive: true});
   fs.copyFileSync(catalogueFile, packed);
-  fs.writeFileSync(path.join(folder, 'catalogue.json'), JSON.stringify(describeCatalogue(packed)));
+  fs.writeFileSync(path.join(folder, 'catalogue.json'), JSON.stringify(versionOf(packed)));
 };

@@ -2,7 +2,8 @@ import {once} from 'node:events';
 import fs from 'node:fs';
 import http from 'node:http';
 import Sqlite from 'better-sqlite3';
-import {describeCatalogue, packAssets} from '../../../scripts/phoneAssets';
+import {packAssets} from '../../../scripts/phoneAssets';
+import {versionOf} from '../../../server/catalogue/facts';
 import {
   device,
   discardDevice,
@@ -51,7 +52,7 @@ const publish = (meta, spoil = (_bytes: Buffer) => {}) => {
   const bytes = fs.readFileSync(file);
   spoil(bytes);
   fs.writeFileSync(file, bytes);
-  served = {description: describeCatalogue(file), send: response => response.end(bytes)};
+  served = {description: versionOf(file), send: response => response.end(bytes)};
   return bytes;
 };
 
