@@ -141,8 +141,8 @@ test('a 401 signs out and keeps the queue, which is sent on signing in again', a
 });
 
 for (const [choice, isKept] of [
-  ['Keep them', true],
-  ['Wipe device', false],
+  ['Keep', true],
+  ['Wipe', false],
 ] as const) {
   test(`deleting the account asks about the device: ${choice}`, async ({page, server}) => {
     const cloud = await signIn(clientFor(server.url));

@@ -27,7 +27,7 @@ export const submitSignIn = async (page: Page, email: string, {create = false} =
 export const syncRow = (page: Page) => button(page, /^Sync now/);
 
 export const expectSynced = (page: Page) =>
-  expect(syncRow(page)).toContainText('0 changes pending · Last synced today');
+  expect(syncRow(page)).toContainText('0 changes pending Last synced today');
 
 /** Answers the question with this title, and waits for it to go. */
 export const answer = async (page: Page, title: string, choice: string) => {

@@ -65,7 +65,7 @@ const readShared = async (
 
 const rowOf = (item: Shared['items'][number]): Markup => {
   const printing = [
-    item.setName,
+    item.setCode.toUpperCase(),
     item.collectorNumber && `#${item.collectorNumber}`,
     item.foil && 'Foil',
   ];
@@ -81,7 +81,7 @@ const rowOf = (item: Shared['items'][number]): Markup => {
 const pageFor = ({name, copies, totalCents, pricesAsOf, items}: Shared): Markup =>
   page(
     name,
-    html`<p>A wishlist of ${countOf(copies, 'card')}, shared from Card Companion</p>
+    html`<p>Wishlist · ${countOf(copies, 'card')} · ${dollars(totalCents)}</p>
       <table>
         <thead>
           <tr>
@@ -100,7 +100,9 @@ const pageFor = ({name, copies, totalCents, pricesAsOf, items}: Shared): Markup 
           </tr>
         </tfoot>
       </table>
-      <p>${pricesAsOf ? `Prices as of ${dayInWords(pricesAsOf)}` : ''}</p>`,
+      <p>
+        ${pricesAsOf ? `Prices as of ${dayInWords(pricesAsOf)}. ` : ''}Shared from Card Companion.
+      </p>`,
   );
 
 export const sharedWishlistRoutes: ApiRoutes = async (app, context) => {

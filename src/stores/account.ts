@@ -91,10 +91,10 @@ export const confirmAccountDeletion = async (): Promise<void> => {
     held === '' ||
     (await ask({
       title: 'Wipe this device too?',
-      message: `It holds ${held}. You can keep using them without an account.`,
+      message: `It holds ${held}. If you keep them, they work without an account.`,
       choices: [
-        {label: 'Wipe device', value: true, destructive: true},
-        {label: 'Keep them', value: false},
+        {label: 'Wipe', value: true, destructive: true},
+        {label: 'Keep', value: false},
       ],
     }));
   if (wipeDevice !== null) {

@@ -1,10 +1,9 @@
-import {StyleSheet, View} from 'react-native';
 import type {Session} from '../../domain/accounts';
 import {useApiTask} from '../../hooks/useAccount';
 import {confirmAccountDeletion, confirmSignOut} from '../../stores/account';
-import {radius} from '../../theme';
 import Button from '../Button';
 import MenuRow from '../MenuRow';
+import MenuGroup from '../more/MenuGroup';
 import Notice from '../Notice';
 import SyncRow from './SyncRow';
 
@@ -16,14 +15,14 @@ const SignedInPanel = ({session}: Props) => {
   const task = useApiTask();
   return (
     <>
-      <View style={styles.rows}>
+      <MenuGroup title="Backup and sync">
         <MenuRow
           icon="account-circle-outline"
           title="Signed in"
           subtitle={session.email ?? undefined}
         />
         <SyncRow />
-      </View>
+      </MenuGroup>
       {task.error && <Notice tone="danger" text={task.error.message} />}
       <Button
         label="Sign out"
@@ -42,7 +41,5 @@ const SignedInPanel = ({session}: Props) => {
     </>
   );
 };
-
-const styles = StyleSheet.create({rows: {borderRadius: radius.card, overflow: 'hidden'}});
 
 export default SignedInPanel;

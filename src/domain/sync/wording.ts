@@ -8,4 +8,4 @@ const lastSyncInWords = (syncedAt: number | null): string =>
     : `Last synced ${format(syncedAt, isToday(syncedAt) ? "'today at' p" : "d MMM yyyy 'at' p")}`;
 
 export const syncInWords = (pendingCount: number, syncedAt: number | null): string =>
-  `${countOf(pendingCount, 'change')} pending · ${lastSyncInWords(syncedAt)}`;
+  `${countOf(pendingCount, 'change')} pending\n${lastSyncInWords(syncedAt)}`;
