@@ -1,7 +1,14 @@
 import fc from 'fast-check';
 import {RARITIES} from '../../src/domain/card';
 import {LEGALITY_STATUSES} from '../../src/domain/legality';
-import {type Filter, modesOf, NUMBER_OPERATORS, type SetField} from '../../src/domain/search/query';
+import {
+  type Filter,
+  modesOf,
+  NUMBER_FIELDS,
+  NUMBER_OPERATORS,
+  SET_FIELDS,
+  type SetField,
+} from '../../src/domain/search/query';
 
 /** The values that one card has, by field. */
 export type CardValues = Record<SetField, string[]> & {prices: number[]};
@@ -64,18 +71,4 @@ export const randomFilters = (cards: CardValues[], fields: Filter['field'][], mo
   );
 };
 
-export const CATALOGUE_FIELDS: Filter['field'][] = [
-  'identity',
-  'color',
-  'type',
-  'keyword',
-  'format',
-  'set',
-  'rarity',
-  'artist',
-  'cost',
-  'power',
-  'toughness',
-  'manaValue',
-  'price',
-];
+export const CATALOGUE_FIELDS = [...SET_FIELDS, ...NUMBER_FIELDS].filter(field => field !== 'tag');
