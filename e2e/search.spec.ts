@@ -1,4 +1,5 @@
 import type {Page} from '@playwright/test';
+import {importCollection} from './support/collection';
 import {button, expect, goBack, hold, openApp, openTab, test} from './support/fixtures';
 import {
   applyFilters,
@@ -127,6 +128,18 @@ test('a long press offers collection, deck and wishlist', async ({page}) => {
   for (const target of ['collection', 'deck', 'wishlist']) {
     await expect(button(sheetNamed(page, 'Tarmogoyf'), `Add to ${target}`)).toBeVisible();
   }
+});
+
+test('a row shows what is owned, and the sheet filters by it and by tag', async ({page}) => {
+  await importCollection(page, 'Name,Quantity,Tags\nTarmogoyf,3,Trade\nOpt,1,\n');
+  await openTab(page, 'Search');
+  const sheet = await openFilters(page);
+  await radio(await openField(sheet, 'Collection'), 'Owned').tap();
+  await expect(button(sheet, 'Apply · 2 cards')).toBeVisible();
+  await tick(await openField(sheet, 'Tags'), 'Trade');
+  await applyFilters(sheet);
+  await expect(resultCount(page)).toHaveText('1 card');
+  await expect(resultRow(page, 'Tarmogoyf')).toContainText(/3 owned.*Trade/);
 });
 
 test('sorts in both directions', async ({page}) => {

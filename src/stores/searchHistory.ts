@@ -9,7 +9,7 @@ import {keptAs} from './persistence';
 const RECENT_LIMIT = 20;
 const SAVED_LIMIT = 200;
 /** Longer text was pasted by mistake, and nobody wants it back. */
-const RECENT_TEXT_LIMIT = 500;
+const TEXT_LIMIT = 500;
 
 export const searchNameSchema = nameSchema('search', 60);
 
@@ -33,7 +33,7 @@ const identityOf = (query: SearchQuery): string => searchLabel(query).toLowerCas
 /** Called when a search has proved useful, not on each keystroke. */
 export const rememberSearch = (query: SearchQuery): void => {
   const identity = identityOf(query);
-  if (identity !== '' && (query.text ?? '').length <= RECENT_TEXT_LIMIT) {
+  if (identity !== '' && (query.text ?? '').length <= TEXT_LIMIT) {
     useSearchHistory.setState(({recent}) => ({
       recent: [query, ...recent.filter(old => identityOf(old) !== identity)].slice(0, RECENT_LIMIT),
     }));
@@ -45,6 +45,9 @@ export const saveSearch = (typedName: string, query: SearchQuery): void => {
   const {saved} = useSearchHistory.getState();
   if (saved.some(other => other.name.toLowerCase() === name.toLowerCase())) {
     throw new Refusal('A saved search already has this name.');
+  }
+  if ((query.text ?? '').length > TEXT_LIMIT) {
+    throw new Refusal(`A saved search has at most ${TEXT_LIMIT} characters of text.`);
   }
   if (saved.length >= SAVED_LIMIT) {
     throw new Refusal(`You can save ${SAVED_LIMIT} searches. Delete one first.`);
