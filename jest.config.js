@@ -53,6 +53,8 @@ module.exports = {
       preset: '@react-native/jest-preset',
       resolver: 'react-native-reanimated/jest/resolver.js',
       setupFiles: ['react-native-gesture-handler/jestSetup.js', SQLITE_ERRORS],
+      // As Metro does. In the package's CommonJS build, worklets capture all of react-native.
+      moduleNameMapper: {'^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src'},
       testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
       transformIgnorePatterns,
       modulePathIgnorePatterns,

@@ -64,6 +64,8 @@ export const bundledOffer = async (): Promise<Offer | null> => {
 export const inspect = async (draft: CatalogueDraft, release: CatalogueVersion): Promise<void> => {
   const scratch = connect(await openScratchDriver());
   try {
+    // A connection that cannot start says nothing about the file.
+    await scratch.run('SELECT 1');
     await explained(DAMAGED, async () => {
       await scratch.attachCatalogue(draft.location);
       if (!(await isCatalogueSound(scratch))) {
