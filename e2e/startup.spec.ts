@@ -15,7 +15,7 @@ const FAILED = 'Card Companion could not start';
 const keptForOffline = (page: Page) =>
   page.evaluate(() => navigator.serviceWorker.ready.then(() => {}));
 
-const createDeck = async (page: Page, name: string) => {
+const startNamedDeck = async (page: Page, name: string) => {
   await openTab(page, 'Decks');
   await button(page, 'New deck').first().tap();
   await page.getByRole('textbox', {name: /name/i}).fill(name);
@@ -54,7 +54,7 @@ test('after one visit, a restarted browser opens the app and its decks with no s
     try {
       await visit(async page => {
         await openApp(page, url);
-        await createDeck(page, 'Kitchen table');
+        await startNamedDeck(page, 'Kitchen table');
         await keptForOffline(page);
       });
       await stop();
@@ -107,7 +107,7 @@ test("the API's own pages and replies are never answered with the app", async ({
 
 test('reloading at any moment never trips over its own lock or loses a deck', async ({page}) => {
   await openApp(page);
-  await createDeck(page, 'Survivor');
+  await startNamedDeck(page, 'Survivor');
   for (const wait of [0, 50, 150, 300, 600]) {
     await page.reload();
     await page.waitForTimeout(wait);
@@ -125,7 +125,7 @@ test('a second tab says why it waits, and takes over when the first closes', asy
   await second.goto('/app/decks');
   await expect(second.getByText(/open in another tab/)).toBeVisible();
 
-  await createDeck(page, 'First tab');
+  await startNamedDeck(page, 'First tab');
   await page.close();
   await button(second, 'Retry').tap();
   await expect(second.getByText('First tab')).toBeVisible();
