@@ -22,7 +22,7 @@ const CollectionStatsScreen = () => {
   const isFiltered = isNarrowing(filter) && !isWhole;
   const query = useBreakdown(isFiltered ? filter : {});
   return (
-    <ScrollPage>
+    <ScrollPage tabIndex={0}>
       {isNarrowing(filter) && (
         <Segmented label="Stats for" options={SCOPES} value={isWhole} onChange={setWhole} />
       )}
