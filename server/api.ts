@@ -1,3 +1,4 @@
+import {finished} from 'node:stream/promises';
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
 import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
 import type {Settings} from './settings';
@@ -27,15 +28,17 @@ export const publicAddress = (request: FastifyRequest, settings: Settings): stri
   settings.PUBLIC_URL ?? `${request.protocol}://${request.host}`;
 
 /** Every failure answers `{message}`. What went wrong inside is logged, not sent. */
-export const answerFailure = (
+export const answerFailure = async (
   error: FastifyError,
   request: FastifyRequest,
   reply: FastifyReply,
-): FastifyReply => {
+): Promise<FastifyReply> => {
   const status = error.statusCode ?? 500;
   if (error instanceof ApiError) {
     reply.headers(error.headers);
   } else if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
+    // A client that is cut off while it is still sending sees a broken connection, not the reason.
+    await finished(request.raw.resume()).catch(() => undefined);
     const limit = request.routeOptions.bodyLimit;
     return reply.code(status).send({message: `This call takes at most ${limit} bytes.`});
   } else if (status >= 500) {

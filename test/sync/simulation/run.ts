@@ -82,7 +82,8 @@ export const simulate = async (seed: number) => {
           );
           for (const record of reply.records.filter(({id}) => !seenIds.has(id))) {
             seenIds.add(record.id);
-            madeByServer.set(record.id, record as Sent);
+            // A reply that shows it merged away may overtake one that shows it live.
+            madeByServer.set(record.id, {...record, deleted: false} as Sent);
           }
           return reply;
         },
