@@ -23,6 +23,8 @@ export interface SetFilter {
   values: string[];
   /** For `format` only; legal when left out. */
   status?: LegalityStatus;
+  /** What to call values that are codes, such as a set's. A search ignores it. */
+  names?: Record<string, string>;
 }
 
 /** The modes that a field offers, in the order of the filter sheet. */
@@ -92,6 +94,7 @@ const filterSchema = z.discriminatedUnion('field', [
       mode: z.enum(modesOf(field)),
       values: z.array(z.string()).default([]),
       status: z.enum(LEGALITY_STATUSES).optional(),
+      names: z.record(z.string(), z.string()).optional(),
     }),
   ),
 ]);
