@@ -22,8 +22,15 @@ import TabBar from './TabBar';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
+const OPTIONS = {
+  headerBackButtonDisplayMode: 'minimal',
+  // Read only by the browser's header, where a long title would run under the buttons.
+  headerTitleContainerStyle: {flexShrink: 1},
+  headerRightContainerStyle: {flexBasis: 'auto'},
+} as const;
+
 const ScreenStack = () => (
-  <Stack.Navigator screenOptions={{headerBackButtonDisplayMode: 'minimal'}}>
+  <Stack.Navigator screenOptions={OPTIONS}>
     <Stack.Screen name="Tabs" component={TabBar} options={{headerShown: false, title: 'Home'}} />
     <Stack.Screen name="Card" component={CardScreen} options={{title: 'Card'}} />
     <Stack.Screen
