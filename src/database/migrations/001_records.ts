@@ -12,8 +12,10 @@ export default [
      name TEXT NOT NULL,
      name_key TEXT NOT NULL,
      color TEXT NOT NULL, ${SYNC_COLUMNS})`,
+  // Derived tables join on `row_key`: only a declared integer key survives a VACUUM.
   `CREATE TABLE entries (
-     id TEXT PRIMARY KEY NOT NULL,
+     row_key INTEGER PRIMARY KEY,
+     id TEXT NOT NULL UNIQUE,
      card_id TEXT NOT NULL,
      quantity INTEGER NOT NULL,
      condition TEXT NOT NULL,
