@@ -47,6 +47,14 @@ export interface CollectionFilter {
 export const isNarrowing = ({text = '', filters = [], untagged}: CollectionFilter): boolean =>
   text.trim() !== '' || filters.length > 0 || !!untagged;
 
+/** The name of the one tag that a filter asks for, or '' if it asks for none or several. */
+export const soleTagOf = ({filters = []}: CollectionFilter): string => {
+  const names = filters.flatMap(filter =>
+    filter.field === 'tag' && filter.mode !== 'exclude' ? filter.values : [],
+  );
+  return names.length === 1 ? names[0]! : '';
+};
+
 /** Some of the entries shown: these, or all but these. */
 export interface Selection {
   allBut: boolean;

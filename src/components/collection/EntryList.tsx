@@ -1,5 +1,4 @@
-import type {FlashListRef} from '@shopify/flash-list';
-import {useCallback, useEffect, useRef, useState} from 'react';
+import {useCallback, useState} from 'react';
 import type {CollectionPage} from '../../database/collection/list';
 import {
   COLLECTION_SORTS,
@@ -34,14 +33,10 @@ interface Props {
 
 const EntryList = ({page, selection, onSelect, onEndReached}: Props) => {
   const {filter, sort, totals, entries} = page;
-  const list = useRef<FlashListRef<ShownEntry>>(null);
   const tagsById = useTagsById();
   const [editing, setEditing] = useState<ShownEntry | null>(null);
   const [isSorting, setSorting] = useState(false);
   const isFiltered = isNarrowing(filter);
-
-  const listing = JSON.stringify([filter, sort]);
-  useEffect(() => list.current?.scrollToOffset({offset: 0, animated: false}), [listing]);
 
   const handleToggle = useCallback(
     ({id}: ShownEntry) => onSelect(now => withToggled(now ?? NONE_SELECTED, id)),
@@ -56,7 +51,7 @@ const EntryList = ({page, selection, onSelect, onEndReached}: Props) => {
   return (
     <>
       <CardStack
-        ref={list}
+        scrollKey={JSON.stringify([filter, sort])}
         testID="entries"
         data={entries}
         extraData={selection}

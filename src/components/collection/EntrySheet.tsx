@@ -76,7 +76,7 @@ const EntrySheet = (props: Props) => {
   const [active, setActive] = useState(0);
   const [failure, setFailure] = useState<string | null>(null);
   const isSaving = useRef(false);
-  const typing = useTagTyping();
+  const typing = useTagTyping(first.groups.flatMap(group => group.tagIds));
   const card = useCardSummary(draft.cardId).data;
   const offer = usePrintingOffer(draft.cardId);
   const unitCents = (draft.foil ? offer?.foilCents : offer?.plainCents) ?? null;
@@ -151,10 +151,10 @@ const EntrySheet = (props: Props) => {
             </View>
           )}
           <AppText
-            variant="title"
+            variant={unitCents === null ? 'body' : 'title'}
             tone={unitCents === null ? 'secondaryText' : 'success'}
             style={styles.value}>
-            {dollars(unitCents === null ? null : unitCents * totalTyped(draft.groups))}
+            {unitCents === null ? 'No price' : dollars(unitCents * totalTyped(draft.groups))}
           </AppText>
           {actions}
           <Button label={saveLabel} disabled={!canSave} onPress={handleSave} style={styles.save} />

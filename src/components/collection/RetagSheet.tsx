@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import type {CollectionFilter, Selection} from '../../domain/collection';
-import type {Tag} from '../../domain/tags';
+import {soleTagOf, type CollectionFilter, type Selection} from '../../domain/collection';
+import {tagNamed, type Tag} from '../../domain/tags';
 import {countOf} from '../../domain/wording';
 import {collectionEdits, useTagTotals} from '../../hooks/useCollection';
 import {attempt} from '../../stores/toast';
@@ -35,14 +35,16 @@ const RetagSheet = ({kind, filter, selection, onDone, onClosed}: Props) => {
   const words = WORDS[kind];
   const fromTyping = useTagTyping();
   const toTyping = useTagTyping();
-  const [fromId, setFromId] = useState<string | null>(null);
+  const [fromId, setFromId] = useState<string | null>();
   const [to, setTo] = useState<Tag | null>(null);
   const [isSaving, setSaving] = useState(false);
-  const present = useTagTotals(filter, selection).data?.filter(tag => tag.copies > 0);
-  const from =
-    words.from === null
-      ? undefined
-      : present?.find(tag => present.length === 1 || tag.id === fromId);
+  const present = useTagTotals(filter, selection)
+    .data?.filter(tag => tag.copies > 0)
+    .sort((a, b) => b.copies - a.copies);
+  // Until the user chooses: the only tag there is, or the one box that the filter shows.
+  const obvious = present?.length === 1 ? present[0] : tagNamed(present ?? [], soleTagOf(filter));
+  const chosen = fromId === undefined ? obvious : present?.find(tag => tag.id === fromId);
+  const from = words.from === null ? undefined : chosen;
   const hasTarget = toTyping.typed.trim() === '' ? to !== null : toTyping.problem === null;
   const canApply = (words.from === null || !!from) && (words.to === null || hasTarget);
 

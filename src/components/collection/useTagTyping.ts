@@ -17,13 +17,20 @@ export interface TagTyping {
   take: () => Tag | null;
 }
 
-/** The state of a field that finds or creates tags. Its form reads it too, so no name is lost. */
-export const useTagTyping = (): TagTyping => {
+/**
+ * The state of a field that finds or creates tags. Its form reads it too, so no name is lost.
+ * The tags of `firstIds` are offered before the recent ones.
+ */
+export const useTagTyping = (firstIds: readonly string[] = []): TagTyping => {
   const saved = useTags();
   const [created, setCreated] = useState<Tag[]>([]);
   const [typed, setTyped] = useState('');
   const [chosenColor, setColor] = useState<string | null>(null);
-  const tags = [...created.filter(({id}) => !saved.some(tag => tag.id === id)), ...saved];
+  const tags = [
+    ...created.filter(({id}) => !saved.some(tag => tag.id === id)),
+    ...saved.filter(({id}) => firstIds.includes(id)),
+    ...saved.filter(({id}) => !firstIds.includes(id)),
+  ];
   const existing = tagNamed(tags, typed);
   const isEmpty = typed.trim() === '';
   const problem = isEmpty ? null : problemWith(tagNameSchema, typed);

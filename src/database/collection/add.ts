@@ -1,6 +1,6 @@
 import type {Copies, Entry, EntryKind} from '../../domain/collection';
 import {ENTRY_COPY_LIMIT, newId, tagKey} from '../../domain/records';
-import {copiesIn, withTagsReplaced} from '../../domain/tagGroups';
+import {copiesByTag, copiesIn, withTagsReplaced} from '../../domain/tagGroups';
 import {draftTag, TAG_COLORS, type Tag} from '../../domain/tags';
 import type {Transaction} from '../connection';
 import {
@@ -47,7 +47,13 @@ export const addGroups = async (
     await refuseOverLimit(tx, overfull);
   }
   await putEntries(tx, entries);
-  await noteTagsUsed(tx, tagIds.values());
+  // The tag on the most copies is noted last, so that it is offered first after an import.
+  const copies = copiesByTag(lots.flatMap(lot => lot.groups));
+  const byUse = [...tagIds].sort(([a], [b]) => (copies.get(a) ?? 0) - (copies.get(b) ?? 0));
+  await noteTagsUsed(
+    tx,
+    byUse.map(([, liveId]) => liveId),
+  );
   return entries;
 };
 

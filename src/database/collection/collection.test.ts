@@ -85,6 +85,12 @@ describe('adding', () => {
 });
 
 describe('tags', () => {
+  it('offers the biggest tag of an import first', async () => {
+    const lots = Object.entries({Deck: 4, Bin: 90, Signed: 1});
+    await own(db, ...lots.map(([name, quantity]) => ({cardId, quantity, tagNames: [name]})));
+    expect(await tagNames()).toEqual(['Bin', 'Deck', 'Signed']);
+  });
+
   it.each([
     ['New', 'new'],
     ['Ящик', 'ЯЩИК'],
@@ -166,6 +172,39 @@ describe('editing while sync runs', () => {
     await expect(edit(seen, 2)).rejects.toThrow('has just changed this entry');
     expect(await linesOf(db)).toEqual([]);
   });
+
+  it('saves over a pulled version that differs only in its stamp', async () => {
+    await own(db, {cardId});
+    const seen = await onlyEntry();
+    await pull(seen.id, seen.groups);
+    await edit(seen, 2);
+    expect(await linesOf(db)).toEqual(['2 NM']);
+  });
+
+  it.each(['NM', 'LP'] as const)(
+    'saves as %s when a tag only gave way to its namesake',
+    async condition => {
+      await ownSplit();
+      const [trade, binder] = [await tagOf(db, 'Trade'), await tagOf(db, 'Binder')];
+      const seen = (await pageOf(db, byTags('anyOf', 'Trade'))).entries[0]!;
+      await db.run('UPDATE tags SET deleted = 1');
+      await db.write(tx =>
+        putTags(tx, [
+          {...trade, id: 'trade'},
+          {...binder, id: 'binder'},
+        ]),
+      );
+      await pull(seen.id, [
+        {tagIds: ['binder'], copies: 2},
+        {tagIds: ['trade'], copies: 1},
+      ]);
+      const groups = [{tagIds: [trade.id], copies: 5}];
+      await db.write(tx => editEntry(tx, seen, {...seen, condition, groups}, []));
+      expect(await linesOf(db)).toEqual(
+        condition === 'NM' ? ['7 NM: Binder 2, Trade 5'] : ['5 LP: Trade 5', '2 NM: Binder 2'],
+      );
+    },
+  );
 
   it('queues nothing when nothing changed', async () => {
     await pull('a', [{tagIds: [], copies: 2}]);

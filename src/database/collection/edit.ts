@@ -15,20 +15,30 @@ import {
   refuseUnlessCopies,
 } from './entries';
 import type {Rewrite} from './rewrite';
-import {ensureTags, noteTagsUsed} from './tags';
+import {ensureTags, noteTagsUsed, readTagHeirs} from './tags';
 
 const sameGroups = (a: readonly TagGroup[], b: readonly TagGroup[]): boolean =>
   JSON.stringify(mergeGroups(a)) === JSON.stringify(mergeGroups(b));
 
 type SeenEntry = Entry & {hidden: TagGroup[]};
 
-/** Acting on what another device has changed would lose its copies, or bring back removed ones. */
-const stillAsSeen = (owned: readonly Entry[], seen: SeenEntry): Entry => {
+/**
+ * Acting on what another device has changed would lose its copies, or bring back removed ones.
+ * A tag that gave way to its namesake is no change that the user could see.
+ */
+const stillAsSeen = (
+  owned: readonly Entry[],
+  seen: SeenEntry,
+  heirs: ReadonlyMap<string, string>,
+): Entry => {
   const current = owned.find(entry => entry.id === seen.id);
   if (
     !current ||
     kindKey(current) !== kindKey(seen) ||
-    !sameGroups(current.groups, [...seen.groups, ...seen.hidden])
+    !sameGroups(
+      withTagsReplaced(current.groups, heirs),
+      withTagsReplaced([...seen.groups, ...seen.hidden], heirs),
+    )
   ) {
     throw new Refusal(
       'Another device has just changed this entry, so it was left as it is. ' +
@@ -44,36 +54,39 @@ export const deleteEntry = async (
   filter: CollectionFilter,
   seen: SeenEntry,
 ): Promise<Rewrite> => {
-  stillAsSeen(await readEntriesOf(tx, [seen.cardId]), seen);
+  stillAsSeen(await readEntriesOf(tx, [seen.cardId]), seen, await readTagHeirs(tx));
   return deleteShown(tx, filter, {allBut: false, ids: [seen.id]});
 };
 
 /**
- * Replaces the shown copies of an entry, as the user saw it, with `edited`; its `hidden` copies
+ * Replaces the shown copies of an entry, as the user saw it, with `typed`; its `hidden` copies
  * stay as they are. Copies that now equal another entry's join it. Gives the entry that holds them.
  */
 export const editEntry = async (
   tx: Transaction,
   seen: SeenEntry,
-  edited: Copies,
+  typed: Copies,
   tags: readonly Tag[],
 ): Promise<Entry> => {
-  refuseUnlessCopies(edited.groups);
+  refuseUnlessCopies(typed.groups);
+  const heirs = await readTagHeirs(tx);
+  const edited = {...typed, groups: withTagsReplaced(typed.groups, heirs)};
+  const hidden = withTagsReplaced(seen.hidden, heirs);
   const owned = await readEntriesOf(tx, [seen.cardId, edited.cardId]);
-  const current = stillAsSeen(owned, seen);
+  const current = stillAsSeen(owned, seen, heirs);
 
   const movesOut =
     kindKey(edited) !== kindKey(current) &&
-    (seen.hidden.length > 0 || owned.some(entry => kindKey(entry) === kindKey(edited)));
+    (hidden.length > 0 || owned.some(entry => kindKey(entry) === kindKey(edited)));
   if (movesOut) {
-    await (seen.hidden.length > 0
-      ? putEntries(tx, [{...current, groups: mergeGroups(seen.hidden)}])
+    await (hidden.length > 0
+      ? putEntries(tx, [{...current, groups: hidden}])
       : dropEntry(tx, current.id));
     return (await addGroups(tx, [edited], tags))[0]!;
   }
 
   const tagIds = await ensureTags(tx, tags);
-  const groups = withTagsReplaced([...edited.groups, ...seen.hidden], tagIds);
+  const groups = withTagsReplaced([...edited.groups, ...hidden], tagIds);
   const entry = {...edited, id: current.id, groups};
   await refuseOverLimit(tx, entry);
   // Saving with no change must not outdate an edit that another device has yet to send.

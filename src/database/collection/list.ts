@@ -17,36 +17,38 @@ import {
 } from '../catalogue/fragments';
 import {FINISH_BITS} from '../catalogue/schema';
 import type {Sql} from '../connection';
-import {partGroups, scopeOf, type Scope} from './scope';
+import {bound, fragment} from './fragment';
+import {partGroups, scopeOf} from './scope';
 
 /** Printing keys run A to Z by card. Unknown cards come last. */
-const BY_NAME = 'h.printing_key NULLS LAST, h.foil, h.condition, h.entry_id';
+const BY_NAME = 'printing_key NULLS LAST, foil, condition, entry_row';
 
-const ORDERS: Record<CollectionSort, string> = {
-  name: BY_NAME,
-  value: `h.copies * h.unit_cents DESC, ${BY_NAME}`,
-  price: `h.unit_cents DESC, ${BY_NAME}`,
-  quantity: `h.copies DESC, ${BY_NAME}`,
-  manaValue: `h.mana_value NULLS LAST, ${BY_NAME}`,
-  set: `h.set_code NULLS LAST, h.set_position, ${BY_NAME}`,
-  changed: `h.updated_at DESC, ${BY_NAME}`,
+/** What each order sorts by before the name, and which way. */
+const ORDERS: Record<CollectionSort, [key: string, direction: string]> = {
+  name: ['NULL', ''],
+  value: ['copies * unit_cents', 'DESC'],
+  price: ['unit_cents', 'DESC'],
+  quantity: ['copies', 'DESC'],
+  manaValue: ['mana_value', 'NULLS LAST'],
+  set: ["set_code || printf(' %6d', set_position)", 'NULLS LAST'],
+  changed: ['updated_at', 'DESC'],
 };
 
-export const totalsIn = async (sql: Sql, {shown}: Scope): Promise<Totals> =>
-  (await sql.first<Totals>(
-    `SELECT count(*) AS entries, coalesce(sum(copies), 0) AS copies,
-            coalesce(sum(copies * unit_cents), 0) AS cents,
-            count(*) - count(unit_cents) AS unpriced,
-            min(price_date) AS oldestPrice, max(price_date) AS newestPrice
-     FROM ${shown.text}`,
-    shown.params,
-  ))!;
+/** The JSON of `Totals`, over rows with `copies`, `unit_cents` and `price_date`. */
+export const TOTALS_JSON = `json_object(
+  'entries', count(*), 'copies', coalesce(sum(copies), 0),
+  'cents', coalesce(sum(copies * unit_cents), 0), 'unpriced', count(*) - count(unit_cents),
+  'oldestPrice', min(price_date), 'newestPrice', max(price_date))`;
 
 export const readTotals = async (
   sql: Sql,
   filter: CollectionFilter,
   selection?: Selection,
-): Promise<Totals> => totalsIn(sql, await scopeOf(sql, filter, selection));
+): Promise<Totals> => {
+  const {text, params} = (await scopeOf(sql, filter, selection)).shown;
+  const row = await sql.first<{json: string}>(`SELECT ${TOTALS_JSON} AS json FROM ${text}`, params);
+  return JSON.parse(row!.json) as Totals;
+};
 
 interface PageRow extends CardSummary {
   entryId: string;
@@ -72,20 +74,34 @@ export const readCollectionPage = async (
   limit: number,
 ): Promise<CollectionPage> => {
   const scope = await scopeOf(sql, filter);
-  const positions = scope.positionsIn('h.tag_groups');
+  const [key, direction] = ORDERS[sort];
+  const order = `sort_key ${direction}, ${BY_NAME}`;
+  // One statement, so that the filter runs once for both.
+  const listing = fragment`
+    WITH shown AS MATERIALIZED (
+      SELECT entry_row, copies, unit_cents, price_date, printing_key, foil, condition,
+             ${key} AS sort_key
+      FROM ${scope.shown})
+    SELECT (SELECT ${TOTALS_JSON} FROM shown) AS totals,
+           (SELECT json_group_array(entry_row ORDER BY ${order})
+            FROM (SELECT * FROM shown ORDER BY ${order} LIMIT ${bound(limit)})) AS page`;
+  const {totals, page} = (await sql.first<Record<'totals' | 'page', string>>(
+    listing.text,
+    listing.params,
+  ))!;
   // Only the page's rows are joined to the catalogue.
-  const rows = await sql.all<PageRow>(
-    `SELECT h.entry_id AS entryId, h.condition, h.foil, h.unit_cents AS unitCents,
-            h.tag_groups AS groups, ${positions.text} AS positions, ${summaryColumns('h.card_id')}
-     FROM (SELECT * FROM ${scope.shown.text} h ORDER BY ${ORDERS[sort]} LIMIT ?) h
-     ${joinCard('h.card_id')}
-     ORDER BY ${ORDERS[sort]}`,
-    [...positions.params, ...scope.shown.params, limit],
-  );
+  const {text, params} = fragment`
+    SELECT h.entry_id AS entryId, h.condition, h.foil, h.unit_cents AS unitCents,
+           h.tag_groups AS groups, ${scope.positionsIn('h.tag_groups')} AS positions,
+           ${summaryColumns('h.card_id')}
+    FROM json_each(${bound(page)}) listed CROSS JOIN holdings h ON h.entry_row = listed.value
+    ${joinCard('h.card_id')}
+    ORDER BY listed.key`;
+  const rows = await sql.all<PageRow>(text, params);
   return {
     filter,
     sort,
-    totals: await totalsIn(sql, scope),
+    totals: JSON.parse(totals) as Totals,
     entries: rows.map(({entryId, condition, foil, unitCents, groups, positions: at, ...card}) => {
       const {shown, hidden} = partGroups(groups, at);
       const kind = {cardId: card.id, condition, foil: foil === 1};
@@ -99,7 +115,7 @@ export const readOwnedCardIds = async (sql: Sql): Promise<string[]> =>
   JSON.parse(
     (await sql.first<{ids: string}>(
       `SELECT json_group_array(card_id) AS ids
-       FROM (SELECT DISTINCT card_id FROM holdings ORDER BY card_id)`,
+       FROM (SELECT DISTINCT card_id FROM entries WHERE NOT deleted ORDER BY card_id)`,
     ))!.ids,
   ) as string[];
 

@@ -26,7 +26,7 @@ export const readOwnedOracles = async (sql: Sql): Promise<Set<string>> => {
   // One string crosses from SQLite much faster than thousands of rows.
   const {ids} = (await sql.first<{ids: string | null}>(
     `SELECT group_concat(oracle_id, ' ') AS ids
-     FROM (SELECT DISTINCT oracle_id FROM holdings WHERE oracle_id IS NOT NULL)`,
+     FROM (SELECT DISTINCT oracle_id FROM entry_facts WHERE oracle_id IS NOT NULL)`,
   ))!;
   return new Set(ids?.split(' '));
 };

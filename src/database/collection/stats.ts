@@ -3,7 +3,7 @@ import {COLORS, colorsOfMask, RARITIES, type Color, type Rarity} from '../../dom
 import type {CollectionFilter, Totals} from '../../domain/collection';
 import {byFormatPopularity, LEGALITY_LETTERS} from '../../domain/legality';
 import type {Sql} from '../connection';
-import {totalsIn} from './list';
+import {TOTALS_JSON} from './list';
 import {scopeOf} from './scope';
 
 export type ColorShare = Color | 'multicolor' | 'C';
@@ -34,28 +34,33 @@ export const readBreakdown = async (
   sql: Sql,
   filter: CollectionFilter,
 ): Promise<CollectionBreakdown> => {
-  const scope = await scopeOf(sql, filter);
-  const {text, params} = scope.shown;
-  const known = `${text} WHERE card_key IS NOT NULL`;
-  const totals = await totalsIn(sql, scope);
-  const kinds = await sql.all<{typeLine: string; manaValue: number; quantity: number}>(
-    `SELECT front_types AS typeLine, mana_value AS manaValue, sum(copies) AS quantity
-     FROM ${known} GROUP BY mana_value, front_types`,
+  const {text, params} = (await scopeOf(sql, filter)).shown;
+  // One statement, so that the filter runs once for all four.
+  const json = (await sql.first<Record<'totals' | 'kinds' | 'looks' | 'formats', string>>(
+    `WITH shown AS MATERIALIZED (
+       SELECT copies, unit_cents, price_date, mana_value, front_types, colors, rarity, legality
+       FROM ${text}),
+     known AS NOT MATERIALIZED (SELECT * FROM shown WHERE legality IS NOT NULL),
+     patterns AS MATERIALIZED (
+       SELECT legality, sum(copies) AS copies FROM known GROUP BY legality)
+     SELECT (SELECT ${TOTALS_JSON} FROM shown) AS totals,
+       (SELECT json_group_array(json_object(
+          'typeLine', front_types, 'manaValue', mana_value, 'quantity', copies))
+        FROM (SELECT front_types, mana_value, sum(copies) AS copies FROM known
+              GROUP BY front_types, mana_value)) AS kinds,
+       (SELECT json_group_array(json_object('colors', colors, 'rarity', rarity, 'quantity', copies))
+        FROM (SELECT colors, rarity, sum(copies) AS copies FROM known
+              GROUP BY colors, rarity)) AS looks,
+       (SELECT json_group_array(json_object('format', f.format, 'count', (
+          SELECT coalesce(sum(copies), 0) FROM patterns WHERE substr(legality, f.position, 1)
+          IN ('${LEGALITY_LETTERS.legal}', '${LEGALITY_LETTERS.restricted}'))))
+        FROM cat.formats f) AS formats`,
     params,
-  );
-  const looks = await sql.all<{colors: number; rarity: Rarity; quantity: number}>(
-    `SELECT colors, rarity, sum(copies) AS quantity FROM ${known} GROUP BY colors, rarity`,
-    params,
-  );
-  const formats = await sql.all<{format: string; count: number}>(
-    `WITH patterns AS MATERIALIZED (
-       SELECT legality, sum(copies) AS copies FROM ${known} GROUP BY legality)
-     SELECT f.format, (
-       SELECT coalesce(sum(copies), 0) FROM patterns WHERE substr(legality, f.position, 1)
-       IN ('${LEGALITY_LETTERS.legal}', '${LEGALITY_LETTERS.restricted}')) AS count
-     FROM cat.formats f`,
-    params,
-  );
+  ))!;
+  const totals = JSON.parse(json.totals) as Totals;
+  const kinds = JSON.parse(json.kinds) as {typeLine: string; manaValue: number; quantity: number}[];
+  const looks = JSON.parse(json.looks) as {colors: number; rarity: Rarity; quantity: number}[];
+  const formats = JSON.parse(json.formats) as CollectionBreakdown['formats'];
   const shares = looks.map(look => ({...look, share: shareOf(look.colors)}));
   return {
     totals,

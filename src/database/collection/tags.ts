@@ -41,6 +41,10 @@ export const liveTagIds = async (sql: Sql, tags: readonly Tag[]): Promise<Map<st
   );
 };
 
+/** For each tag that sync has merged into its namesake, the id of that namesake. */
+export const readTagHeirs = async (sql: Sql): Promise<Map<string, string>> =>
+  liveTagIds(sql, await sql.all<Tag>('SELECT id, name, color FROM tags WHERE deleted'));
+
 /** As `liveTagIds`, but creates the tags that are missing. */
 export const ensureTags = async (
   tx: Transaction,

@@ -1,66 +1,51 @@
-const MIRROR_ENTRY = `
-  DELETE FROM holdings WHERE entry_id = new.id;
-  INSERT INTO holdings
-    (entry_id, card_id, foil, condition, quantity, tag_groups, group_count, updated_at)
-  SELECT new.id, new.card_id, new.foil, new.condition, new.quantity, new.tag_groups,
-         json_array_length(new.tag_groups), new.updated_at
-  WHERE NOT new.deleted;`;
-
-const SAME_CARD = 'new.card_id = old.card_id AND new.foil = old.foil AND new.deleted = old.deleted';
+const FORGET_FACTS = `
+  DELETE FROM entry_facts WHERE entry_row = new.rowid;
+  INSERT INTO entry_facts (entry_row) SELECT new.rowid WHERE NOT new.deleted;`;
 
 /** Most quotes only confirm the price that is there. */
 const QUOTE_DIFFERS = `new.as_of <> '' AND (
-  unit_cents IS NOT iif(foil, new.foil_price_cents, new.price_cents) OR price_date <> new.as_of)`;
+  unit_cents IS NOT iif(e.foil, new.foil_price_cents, new.price_cents) OR price_date <> new.as_of)`;
 
 const repriceAfter = (event: string, row: 'new' | 'old', when: string): string => `
-  CREATE TRIGGER holdings_after_quote_${event} AFTER ${event} ON price_quotes BEGIN
-    UPDATE holdings SET stale = 1
-    WHERE entry_id IN (SELECT id FROM entries WHERE card_id = ${row}.card_id) AND ${when};
+  CREATE TRIGGER entry_facts_after_quote_${event} AFTER ${event} ON price_quotes BEGIN
+    UPDATE entry_facts SET stale = 1
+    FROM entries e WHERE e.card_id = ${row}.card_id AND entry_row = e.rowid AND ${when};
   END`;
 
-// `holdings` is each live entry beside what the catalogue says of its card, so that totals, sorts
-// and stats scan one small table. Triggers keep the entry's columns, whoever writes. They cannot
-// read the catalogue, so they mark the row `stale` and the next reader fills in the rest.
+// `entry_facts` is what the catalogue says of each live entry's card, in the entries' own order, so
+// that totals, sorts and stats walk two small tables side by side. Triggers keep a row for each
+// entry, whoever writes. They cannot read the catalogue, so they leave it `stale` for the next reader.
 export default [
-  `CREATE TABLE holdings (
-     entry_id TEXT NOT NULL UNIQUE,
-     foil INTEGER NOT NULL,
-     quantity INTEGER NOT NULL,
-     group_count INTEGER NOT NULL,
+  `CREATE TABLE entry_facts (
+     entry_row INTEGER PRIMARY KEY,
      stale INTEGER NOT NULL DEFAULT 1,
      unit_cents INTEGER,
      price_date TEXT,
      card_key INTEGER,
      printing_key INTEGER,
-     tag_groups TEXT NOT NULL,
-     condition TEXT NOT NULL,
-     updated_at INTEGER NOT NULL,
-     card_id TEXT NOT NULL,
-     oracle_id TEXT,
-     set_code TEXT,
-     set_position INTEGER,
-     rarity TEXT,
      mana_value REAL,
      colors INTEGER,
+     rarity TEXT,
      front_types TEXT,
-     legality TEXT)`,
-  'CREATE INDEX holdings_stale ON holdings (stale) WHERE stale = 1',
-  'CREATE INDEX holdings_by_oracle ON holdings (oracle_id) WHERE oracle_id IS NOT NULL',
-  // One row: the catalogue that `holdings` was filled from.
-  'CREATE TABLE holdings_source (catalogue TEXT NOT NULL)',
-  "INSERT INTO holdings_source VALUES ('')",
-  `CREATE TRIGGER holdings_after_insert AFTER INSERT ON entries BEGIN ${MIRROR_ENTRY} END`,
-  `CREATE TRIGGER holdings_after_new_card AFTER UPDATE OF card_id, foil, deleted ON entries
-   WHEN NOT (${SAME_CARD}) BEGIN ${MIRROR_ENTRY} END`,
-  `CREATE TRIGGER holdings_after_edit
-   AFTER UPDATE OF condition, quantity, tag_groups, updated_at ON entries WHEN ${SAME_CARD} BEGIN
-     UPDATE holdings SET condition = new.condition, quantity = new.quantity,
-       tag_groups = new.tag_groups, group_count = json_array_length(new.tag_groups),
-       updated_at = new.updated_at
-     WHERE entry_id = new.id;
-   END`,
-  `CREATE TRIGGER holdings_after_delete AFTER DELETE ON entries BEGIN
-     DELETE FROM holdings WHERE entry_id = old.id;
+     legality TEXT,
+     set_code TEXT,
+     set_position INTEGER,
+     oracle_id TEXT)`,
+  'CREATE INDEX entry_facts_stale ON entry_facts (stale) WHERE stale = 1',
+  'CREATE INDEX entry_facts_by_oracle ON entry_facts (oracle_id) WHERE oracle_id IS NOT NULL',
+  `CREATE VIEW holdings AS
+   SELECT f.*, e.id AS entry_id, e.card_id, e.quantity, e.condition, e.foil, e.tag_groups,
+          e.updated_at
+   FROM entry_facts f CROSS JOIN entries e ON e.rowid = f.entry_row`,
+  // One row: the catalogue that `entry_facts` was filled from.
+  'CREATE TABLE entry_facts_source (catalogue TEXT NOT NULL)',
+  "INSERT INTO entry_facts_source VALUES ('')",
+  `CREATE TRIGGER entry_facts_after_insert AFTER INSERT ON entries BEGIN ${FORGET_FACTS} END`,
+  `CREATE TRIGGER entry_facts_after_update AFTER UPDATE OF card_id, foil, deleted ON entries
+   WHEN (new.card_id, new.foil, new.deleted) <> (old.card_id, old.foil, old.deleted)
+   BEGIN ${FORGET_FACTS} END`,
+  `CREATE TRIGGER entry_facts_after_delete AFTER DELETE ON entries BEGIN
+     DELETE FROM entry_facts WHERE entry_row = old.rowid;
    END`,
   repriceAfter('insert', 'new', QUOTE_DIFFERS),
   repriceAfter('update', 'new', QUOTE_DIFFERS),
