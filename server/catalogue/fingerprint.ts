@@ -3,22 +3,29 @@ import fs from 'node:fs';
 import path from 'node:path';
 import type {Inputs} from './inputFiles';
 
-/** The folders of the code that shapes a catalogue. Compiled code keeps the same layout. */
-const BUILDER_FOLDERS = ['.', '../../src/database/catalogue', '../../src/domain'];
+/** In source and in compiled code. */
+const RELATIVE_IMPORT = /(?:from |require\()['"](\.[^'"]*)['"]/g;
+const EXTENSION = path.extname(__filename);
 
-const filesIn = (folder: string): string[] =>
-  fs
-    .readdirSync(folder, {recursive: true, withFileTypes: true})
-    .filter(entry => entry.isFile() && !entry.name.includes('.test.'))
-    .map(entry => path.join(entry.parentPath, entry.name))
-    .sort();
-
-/** Changes whenever a build could give another result. Without `inputs`, of the sample cards. */
-export const fingerprintOf = (inputs: Inputs | undefined): string => {
-  const hash = createHash('sha256');
-  for (const file of BUILDER_FOLDERS.flatMap(folder => filesIn(path.join(__dirname, folder)))) {
-    hash.update(fs.readFileSync(file));
+/** The code that shapes a catalogue: the builder and all that it imports of this project. */
+export const builderFiles = (): string[] => {
+  const files = new Set([path.join(__dirname, `build${EXTENSION}`)]);
+  for (const file of files) {
+    for (const [, name] of fs.readFileSync(file, 'utf8').matchAll(RELATIVE_IMPORT)) {
+      const base = path.resolve(path.dirname(file), name!);
+      [base, path.join(base, 'index')]
+        .map(module => module + EXTENSION)
+        .filter(fs.existsSync)
+        .forEach(module => files.add(module));
+    }
   }
+  return [...files];
+};
+
+/** Changes whenever a build could give another result. Without `inputs`, with the code alone. */
+export const fingerprintOf = (inputs?: Inputs): string => {
+  const hash = createHash('sha256');
+  builderFiles().forEach(file => hash.update(fs.readFileSync(file)));
   for (const file of Object.values(inputs ?? {}).filter(Boolean)) {
     const stats = fs.statSync(file, {throwIfNoEntry: false});
     hash.update(JSON.stringify([file, stats?.size, stats?.mtimeMs, stats?.ctimeMs]));

@@ -1,7 +1,7 @@
 import {execFileSync} from 'node:child_process';
-import {createHash} from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
+import {fingerprintOf} from '../../server/catalogue/fingerprint';
 import {catalogueFileIn, PROJECT_ROOT} from '../../server/locations';
 import {openNodeDatabase} from '../../server/nodeDriver';
 
@@ -18,30 +18,12 @@ if (!hasRealData && process.env.CI) {
 /** Node's arguments for running the command line from source. */
 export const CLI = ['--import', 'tsx', path.join(PROJECT_ROOT, 'server/cli/main.ts')];
 
-const BUILDER_SOURCES = [
-  'server/catalogue',
-  'src/database/catalogue/schema.ts',
-  'src/domain/folding.ts',
-  'src/domain/search',
-];
-
-const builderHash = () => {
-  const hash = createHash('sha256');
-  const visit = (file: string) => {
-    if (fs.statSync(file).isDirectory()) {
-      fs.readdirSync(file).forEach(name => visit(path.join(file, name)));
-    } else if (!file.includes('.test.')) {
-      hash.update(fs.readFileSync(file));
-    }
-  };
-  BUILDER_SOURCES.forEach(source => visit(path.join(PROJECT_ROOT, source)));
-  return hash.digest('hex').slice(0, 12);
-};
+const builderHash = fingerprintOf().slice(0, 12);
 
 /** A data folder with a built catalogue, kept until the builder changes. Do not write to it. */
 export const builtDataDir = (cards: Cards) => {
   const cache = path.join(PROJECT_ROOT, '.cache', 'catalogues');
-  const folder = path.join(cache, `${cards}-${builderHash()}`);
+  const folder = path.join(cache, `${cards}-${builderHash}`);
   if (!fs.existsSync(folder)) {
     fs.mkdirSync(cache, {recursive: true});
     const draft = fs.mkdtempSync(path.join(cache, 'draft-'));
