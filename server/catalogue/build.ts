@@ -7,7 +7,7 @@ import {CATALOGUE_SCHEMA} from '../../src/database/catalogue/schema';
 import {countOf} from '../../src/domain/wording';
 import {catalogueFileIn, liveDataFileIn, packedCatalogueIn} from '../locations';
 import {describeSkipped, readCardData, type CardData} from './cardData';
-import {openDraft, readSetsAndRules, writeIndexes, writeTables} from './catalogueFile';
+import {finishCatalogue, openDraft, readSetsAndRules, writeTables} from './catalogueFile';
 import {buildRecordIfAny, factsIfAny, sha256Of} from './facts';
 import {findInputs, type Inputs} from './inputFiles';
 import {copyImages, installDraft, startDraft} from './install';
@@ -101,7 +101,7 @@ const pack = (bytes: Buffer): Promise<Buffer> =>
 export const build = async (plan: BuildPlan): Promise<void> => {
   const {dataDir, fingerprint, report} = plan;
   const draft = startDraft(dataDir);
-  const catalogue = openDraft(catalogueFileIn(draft));
+  const catalogue = openDraft(path.join(draft, 'unfinished.sqlite'));
   const liveData = openDraft(liveDataFileIn(draft));
   const close = (): void => [catalogue, liveData].forEach(sqlite => sqlite.close());
   try {
@@ -109,7 +109,7 @@ export const build = async (plan: BuildPlan): Promise<void> => {
     const {live, pricesAsOf, nextRelease, summary} = await load(plan, inputs, catalogue, liveData);
 
     report.step('Making the search index');
-    writeIndexes(catalogue);
+    finishCatalogue(catalogue, catalogueFileIn(draft));
 
     report.step('Packing the download');
     const bytes = fs.readFileSync(catalogueFileIn(draft));

@@ -75,10 +75,11 @@ export const readCardData = async (
       return;
     }
     const causes: Skipped = new Map();
+    const compiled = z.compile(schema);
     let used = 0;
     await naming(file, async () => {
       await feed(file, record => {
-        const parsed = schema.safeParse(record);
+        const parsed = compiled.safeParse(record);
         const cause = parsed.success ? take(parsed.data) : causeOf(parsed.error);
         if (cause) {
           causes.set(cause, (causes.get(cause) ?? 0) + 1);

@@ -11,9 +11,14 @@ import type {Rules, RuleSection} from './rulesText';
 import {buildSearchIndex} from './searchIndex';
 import {fillTables} from './tables';
 
-/** A draft that fails is thrown away, so it is written without waiting for the disk. */
+/**
+ * A draft that fails is thrown away, so it is written without waiting for the disk. Its rows are
+ * mostly appended, which needs little cache.
+ */
 export const openDraft = (file: string): Sqlite.Database =>
-  new Sqlite(file).exec('PRAGMA journal_mode = MEMORY; PRAGMA synchronous = OFF');
+  new Sqlite(file).exec(
+    'PRAGMA journal_mode = MEMORY; PRAGMA synchronous = OFF; PRAGMA cache_size = -4000',
+  );
 
 export const writeTables = (
   sqlite: Sqlite.Database,
@@ -45,10 +50,12 @@ export const writeTables = (
     );
 };
 
-export const writeIndexes = (sqlite: Sqlite.Database): void => {
+/** Adds the indexes and saves a compact copy. A VACUUM in place would hold the whole file in memory. */
+export const finishCatalogue = (sqlite: Sqlite.Database, file: string): void => {
   sqlite.exec(CATALOGUE_INDEXES);
   buildSearchIndex(sqlite);
-  sqlite.exec('ANALYZE; VACUUM');
+  sqlite.exec('ANALYZE');
+  sqlite.prepare('VACUUM INTO ?').run(file);
 };
 
 /** The sets and rules of a built catalogue, as their files would give them. */

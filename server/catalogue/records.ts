@@ -43,6 +43,9 @@ const isGzip = (file: string): boolean => {
   return start[0] === 0x1f && start[1] === 0x8b;
 };
 
+/** V8 gives each longer string memory pages of its own, which doubles the time that reading takes. */
+const PIECE_BYTES = 32 * 1024;
+
 /** A file's text in pieces, unpacked and without a byte order mark. */
 async function* textOf(file: string, onProgress?: Progress): AsyncGenerator<string> {
   const packed = isGzip(file);
@@ -51,12 +54,14 @@ async function* textOf(file: string, onProgress?: Progress): AsyncGenerator<stri
   const bytes: Readable = packed
     ? pipeline(source, zlib.createGunzip({chunkSize: 256 * 1024}), () => {})
     : source;
-  let first = true;
-  for await (const text of bytes.setEncoding('utf8') as AsyncIterable<string>) {
-    yield first ? text.replace(/^\uFEFF/, '') : text;
-    first = false;
+  const decoder = new TextDecoder();
+  for await (const chunk of bytes as AsyncIterable<Buffer>) {
+    for (let at = 0; at < chunk.length; at += PIECE_BYTES) {
+      yield decoder.decode(chunk.subarray(at, at + PIECE_BYTES), {stream: true});
+    }
     onProgress?.(source.bytesRead / size);
   }
+  yield decoder.decode();
 }
 
 export const wholeTextOf = async (file: string): Promise<string> => {

@@ -93,6 +93,7 @@ export class FactCollector {
   mostCosts = 0;
   /** Thousands of cards share a type line, a cost or a legality, which is therefore read once. */
   private readonly setsBySource = new Map<string, number[][]>();
+  private readonly artistTerms = new Map<string, string>();
 
   constructor(
     private readonly formats: string[],
@@ -163,8 +164,8 @@ export class FactCollector {
   }
 
   addPrintings(card: number, printings: IndexedPrinting[]): void {
-    const sets: string[] = [];
-    const artists: string[] = [];
+    const sets = new Set<string>();
+    const artists = new Set<string>();
     for (const [key, setCode, rarity, artist, releaseDay, cents] of printings) {
       this.columns.cardOfPrinting[key] = card;
       this.columns.releaseDay[key] = releaseDay ?? NO_VALUE;
@@ -172,16 +173,15 @@ export class FactCollector {
       this.add(card, ['rarity', rarity]);
       this.add(key, ['printingRarity', rarity]);
       this.add(key, ['printingSet', setCode]);
-      sets.push(setCode);
+      sets.add(setCode);
       if (artist) {
-        const term = this.labelled('artist', artist);
+        const term = entryOf(this.artistTerms, artist, () => this.labelled('artist', artist));
         this.add(key, ['printingArtist', term]);
-        artists.push(term);
+        artists.add(term);
       }
     }
-    [...valueSetFacts('set', 'set', sets), ...valueSetFacts('artist', 'artist', artists)].forEach(
-      fact => this.add(card, fact),
-    );
+    valueSetFacts('set', 'set', [...sets]).forEach(fact => this.add(card, fact));
+    valueSetFacts('artist', 'artist', [...artists]).forEach(fact => this.add(card, fact));
   }
 
   keysUnder([field, term]: Fact): number[] {

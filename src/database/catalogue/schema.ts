@@ -106,7 +106,9 @@ export const CATALOGUE_INDEXES = `
   CREATE INDEX printings_by_set ON printings (set_code, set_position);
   CREATE INDEX rules_by_parent ON rules (parent);
 
-  CREATE VIRTUAL TABLE rules_search USING fts5 (title, body, content = rules, content_rowid = rule_key);
+  CREATE VIRTUAL TABLE rules_search USING fts5 (
+    title, body, content = rules, content_rowid = rule_key,
+    prefix = 2);                   -- two letters begin too many words to merge at each keystroke
   INSERT INTO rules_search (rules_search) VALUES ('rebuild');
   INSERT INTO rules_search (rules_search) VALUES ('optimize');
 `;
