@@ -2,13 +2,14 @@ import {spawnSync} from 'node:child_process';
 import {builtDataDir, CLI} from '../../test/support/catalogues';
 
 const search = (input: string) => {
-  const {status, stdout} = spawnSync(process.execPath, [...CLI, 'search'], {
+  const {status, stdout, stderr} = spawnSync(process.execPath, [...CLI, 'search'], {
     input,
     encoding: 'utf8',
     env: {...process.env, DATA_DIR: builtDataDir('sample')},
   });
   return {
     status,
+    stderr,
     replies: stdout
       .trim()
       .split('\n')
@@ -49,4 +50,10 @@ it('names what is wrong with a bad line, and goes on', () => {
     {error: expect.stringMatching(/^Line 3: .*"txet"/)},
     expect.objectContaining({count: 1}),
   ]);
+});
+
+it('says on standard error that a term was left out', () => {
+  const {status, stderr, replies} = search('{"text": "cliffside ox mv<=two"}');
+  expect([status, replies[0].count]).toEqual([0, 1]);
+  expect(stderr).toContain('Line 1: “mv” takes a number');
 });

@@ -2,7 +2,7 @@ import {once} from 'node:events';
 import {createInterface} from 'node:readline';
 import {z} from 'zod';
 import type {Database} from '../../src/database/connection';
-import {findCards} from '../../src/database/search';
+import {findCards, termHints} from '../../src/database/search';
 import {messageOf, Refusal} from '../../src/domain/errors';
 import {searchQuerySchema} from '../../src/domain/search/query';
 import {ensureCatalogue} from '../catalogue/ensure';
@@ -30,11 +30,14 @@ const readLine = (line: string): z.infer<typeof lineSchema> => {
   return data;
 };
 
-const answer = async (db: Database, line: string): Promise<object> => {
+const answer = async (db: Database, line: string, lineNumber: number): Promise<object> => {
   const {limit = Infinity, ...query} = readLine(line);
   const start = performance.now();
   const {count, rows} = await findCards(db, query, {offset: 0, limit: TIMED_ROWS});
   const ms = Number((performance.now() - start).toFixed(3));
+  for (const hint of await db.read(sql => termHints(sql, query.text ?? ''))) {
+    console.error(`Line ${lineNumber}: ${hint}`);
+  }
   const wanted = Math.min(count, limit);
   const hits =
     wanted > rows.length
@@ -59,7 +62,7 @@ export const runSearch = async (): Promise<void> => {
     if (line.trim() === '') {
       continue;
     }
-    const reply = await answer(db, line.trim()).catch((error: unknown) => {
+    const reply = await answer(db, line.trim(), lineNumber).catch((error: unknown) => {
       process.exitCode = 1;
       return {error: `Line ${lineNumber}: ${messageOf(error)}`};
     });

@@ -282,7 +282,6 @@ const textRanker = (text: string) => {
           names[0] === whole,
           names.includes(whole),
           names[0]!.startsWith(whole),
-          names.some(name => name.startsWith(whole)),
           wanted.every(inName),
           true,
         ].indexOf(true);

@@ -7,7 +7,8 @@ import type {SearchQuery} from '../../domain/search/query';
 import {JOIN_QUOTE, summaryColumns} from '../catalogue/fragments';
 import type {Database, Sql} from '../connection';
 import {type Matches, matchCards, readQuery} from './matching';
-import {openIndex, type SearchIndex, SHOWN_CENTS} from './openIndex';
+import {openIndex, type SearchIndex} from './openIndex';
+import {SHOWN_CENTS} from './prices';
 import {narrowPrintings} from './printings';
 import {cardsNamed} from './text';
 

@@ -65,6 +65,19 @@ const filterMatch = async (index: SearchIndex, filter: TermFilter): Promise<Matc
   }
 };
 
+/** A pasted page has a thousand words, and no card is left after the first few. */
+const WORDS_AT_ONCE = 16;
+
+const withWords = (
+  {sql, lastCard}: SearchIndex,
+  words: readonly string[],
+  conditions: readonly Match[],
+): Promise<readonly [anywhere: KeySet, inName: KeySet]> =>
+  evaluate(sql, lastCard, [
+    {all: [...words.map(word => ({any: [wordInName(word), wordInRules(word)]})), ...conditions]},
+    {all: words.map(wordInName)},
+  ]);
+
 export interface Matches {
   cards: KeySet;
   /** Among them, those whose names hold all of the text. */
@@ -84,10 +97,12 @@ export const matchCards = async (
   for (const filter of filters) {
     conditions.push(await filterMatch(index, filter));
   }
-  const [cards, byName] = await evaluate(index.sql, index.lastCard, [
-    {all: [...words.map(word => ({any: [wordInName(word), wordInRules(word)]})), ...conditions]},
-    {all: words.map(wordInName)},
-  ]);
+  const [cards, byName] = await withWords(index, words.slice(0, WORDS_AT_ONCE), conditions);
+  for (let at = WORDS_AT_ONCE; at < words.length && !cards.isEmpty(); at += WORDS_AT_ONCE) {
+    const [alsoCards, alsoByName] = await withWords(index, words.slice(at, at + WORDS_AT_ONCE), []);
+    cards.keep(alsoCards);
+    byName.keep(alsoByName);
+  }
 
   // Word order costs far more than sets do, so it is checked last, and only while cards are left.
   for (const phrase of phrases) {

@@ -77,6 +77,15 @@ describeWithRealData('search on the real cards', () => {
     expect(await namesOf(text)).not.toContain(name);
   });
 
+  it('goes from A to Z through the names that start with the text, then through the others', async () => {
+    const names = await namesOf('tide');
+    const others = names.slice(names.findIndex(name => !name.startsWith('Tide')));
+    expect(others.slice(0, 4)).toEqual(others.slice(0, 4).sort());
+    expect(others.indexOf('Barkchannel Pathway // Tidechannel Pathway')).toBeLessThan(
+      others.indexOf('High Tide'),
+    );
+  });
+
   it('puts every card first when its whole name is typed', async () => {
     const cards = await db.all<{name: string}>(
       `SELECT name FROM cat.cards WHERE NOT is_extra AND (card_key % 20 = 0 OR name GLOB '*[^a-zA-Z ,''-]*')`,

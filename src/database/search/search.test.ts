@@ -3,7 +3,8 @@ import {catalogueOf, openTestDatabase} from '../../../test/support/catalogues';
 import {describeWithRealData} from '../../../test/support/realData';
 import {matchingLine} from '../../domain/search/highlight';
 import {SET_FIELDS, type SearchQuery} from '../../domain/search/query';
-import type {Database} from '../connection';
+import type {Database, Transaction} from '../connection';
+import {storeQuotes} from '../quotes';
 import {
   countCards,
   findCards,
@@ -75,6 +76,13 @@ describe('text', () => {
     expect(await namesOf(`"${phrase} target"`)).toEqual([]);
   });
 
+  it('checks every word of a long text', async () => {
+    const words = 'it deals damage to any target equal the number of charge counters on';
+    const beginnings = words.replace(/(\w\w)\w+/g, '$1');
+    expect(await namesOf(`${words} ${beginnings} bottled`)).toEqual(['Bottled Lightning']);
+    expect(await namesOf(`${words} ${beginnings} ferry`)).toEqual([]);
+  });
+
   it('offers near names, and none for what is near nothing', async () => {
     expect((await nearestNames(db, 'lightnig tihte'))[0]).toBe('Lightning Tithe');
     expect(await nearestNames(db, 'qqqzzzqqq')).toEqual([]);
@@ -109,6 +117,28 @@ describe("the user's data", () => {
     expect(await namesOf('is:owned tag:NEW usd=1234.56')).toEqual(['Cliffside Ox']);
     await db.write(tx => tx.run('UPDATE entries SET deleted = 1'));
     expect(await namesOf('tag:new')).toEqual([]);
+  });
+
+  it('has the latest price, whichever way a quote changed', async () => {
+    const {id, priceCents} = (await hitsOf({text: 'usd>0', sort: 'price'}))[0]!;
+    const quote = (cents: number) => (tx: Transaction) =>
+      storeQuotes(tx, [id], [{id, priceCents: cents, foilPriceCents: null, asOf: '2999-01-01'}]);
+    const idsAt = async (cents: number) =>
+      (await hitsOf({text: `usd=${cents / 100}`})).map(hit => hit.id);
+    for (const cents of [123456, 123457]) {
+      await db.transaction(quote(cents));
+      expect(await idsAt(cents)).toEqual([id]);
+    }
+    const failing = db.write(async tx => {
+      await quote(123458)(tx);
+      await ownedPrintingCondition(tx, {text: 'usd>0'});
+      throw new Error('undone');
+    });
+    await expect(failing).rejects.toThrow('undone');
+    expect(await idsAt(123457)).toEqual([id]);
+    await db.write(tx => tx.run('DELETE FROM price_quotes'));
+    expect(await idsAt(123457)).toEqual([]);
+    expect(await idsAt(priceCents!)).toContain(id);
   });
 });
 

@@ -36,18 +36,22 @@ export const cardsWithPhrase = async (
 };
 
 /**
- * Best first: the cards of that very name, those with such a face or printed name, then the same
- * two for names that start with the text.
+ * Best first: the cards of that very name, those with such a face or printed name, and those whose
+ * own name starts with the text. A later face that only starts so would break their A to Z.
  */
 export const cardsNamed = async ({sql, lastCard}: SearchIndex, text: string): Promise<KeySet[]> => {
   const key = nameKey(text);
-  const cardsWhere = (condition: string): string => `
-    SELECT json_group_array(card_key) FILTER (WHERE kind = ${NAME_KINDS.whole}) AS whole,
-           json_group_array(card_key) FILTER (WHERE kind > ${NAME_KINDS.whole}) AS other
-    FROM cat.card_names WHERE name_key ${condition}`;
-  const rows = await sql.all<{whole: string; other: string}>(
-    `${cardsWhere('= ?')} UNION ALL ${cardsWhere(`BETWEEN ? AND ? || ${PAST_ANY_ENDING}`)}`,
-    [key, key, key],
+  const cardsWhere = (condition: string): string =>
+    `SELECT json_group_array(card_key) AS cards FROM cat.card_names WHERE name_key ${condition}`;
+  const rows = await sql.all<{cards: string}>(
+    [
+      `= ? AND kind = ${NAME_KINDS.whole}`,
+      `= ? AND kind > ${NAME_KINDS.whole}`,
+      `BETWEEN ? AND ? || ${PAST_ANY_ENDING} AND kind = ${NAME_KINDS.whole}`,
+    ]
+      .map(cardsWhere)
+      .join(' UNION ALL '),
+    [key, key, key, key],
   );
-  return rows.flatMap(({whole, other}) => [keysIn(whole, lastCard), keysIn(other, lastCard)]);
+  return rows.map(({cards}) => keysIn(cards, lastCard));
 };

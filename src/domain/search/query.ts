@@ -99,10 +99,13 @@ const filterSchema = z.discriminatedUnion('field', [
   ),
 ]);
 
+/** More than the filter sheet can make. */
+const FILTER_LIMIT = 100;
+
 /** Strict, because a misspelt key that was ignored would give a wrong result without a word. */
 export const searchQuerySchema = z.strictObject({
   text: z.string().optional(),
-  filters: z.array(filterSchema).optional(),
+  filters: z.array(filterSchema).max(FILTER_LIMIT).optional(),
   extras: z.boolean().optional(),
   sort: z.enum(SORT_KEYS).optional(),
   descending: z.boolean().optional(),

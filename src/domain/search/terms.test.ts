@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {searchQuerySchema} from './query';
-import {parseTerms} from './terms';
+import {parseTerms, TERM_LIMIT} from './terms';
 
 const set = (field: string, mode: string, ...values: string[]) => ({field, mode, values});
 
@@ -69,6 +69,13 @@ it.each([
     terms: [],
     hints: [expect.stringContaining('as in')],
   });
+});
+
+it('counts a repeated term once, and says first of all where it stopped taking terms', () => {
+  const terms = Array.from({length: TERM_LIMIT + 2}, (_, at) => `-pow=${at}`);
+  const {text, filters, hints} = parseTerms(`mv<x ${'-pow=0 '.repeat(50)}${terms.join(' ')} bolt`);
+  expect([text, filters.length]).toEqual(['bolt', TERM_LIMIT]);
+  expect(hints[0]).toBe('A search takes up to 30 terms, so those from “-pow=30” on are left out.');
 });
 
 it('makes only valid filters, each from a piece of what was typed', () => {

@@ -247,16 +247,27 @@ const splitUnfinished = (piece: string): [settled: string, begun: string] => {
   return at < 0 ? [piece, ''] : [`${piece.slice(0, at)}"`, piece.slice(at)];
 };
 
+/** Of different terms in one text. Each costs a pass over the cards. */
+export const TERM_LIMIT = 30;
+
 /** Takes terms such as `t:goblin` and `mv<=2` out of what was typed. */
 export const parseTerms = (typed: string): ParsedTerms => {
   const plain: string[] = [];
   const terms: ParsedTerms['terms'] = [];
   const hints = new Set<string>();
+  let firstLeftOut: string | undefined;
   for (const source of typed.match(PIECE) ?? []) {
     const [, sign, key = '', op = '', rest = ''] = TERM.exec(source) ?? [];
     const kind = KIND_OF_KEY.get(key.toLowerCase());
     if (!kind) {
       plain.push(splitUnfinished(source).join(''));
+      continue;
+    }
+    if (terms.some(term => term.source === source)) {
+      continue;
+    }
+    if (terms.length === TERM_LIMIT) {
+      firstLeftOut ??= source;
       continue;
     }
     const value = (kind === RULES_TERM ? splitUnfinished(rest)[0] : rest)
@@ -270,5 +281,13 @@ export const parseTerms = (typed: string): ParsedTerms => {
       hints.add(`“${key.toLowerCase()}” takes ${kind.takes}.`);
     }
   }
-  return {text: plain.join(' '), filters: terms.map(term => term.filter), terms, hints: [...hints]};
+  const overLimit = firstLeftOut
+    ? [`A search takes up to ${TERM_LIMIT} terms, so those from “${firstLeftOut}” on are left out.`]
+    : [];
+  return {
+    text: plain.join(' '),
+    filters: terms.map(term => term.filter),
+    terms,
+    hints: [...overLimit, ...hints],
+  };
 };
