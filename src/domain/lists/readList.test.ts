@@ -42,6 +42,24 @@ describe('a line of text', () => {
     ['SB: 2 Negate', {quantity: 2, names: ['Negate'], board: 'side'}],
     ['1 Hazmat Suit (Used)', {names: ['Hazmat Suit (Used)', 'Hazmat Suit']}],
     ['1 Fire // Ice', {names: ['Fire // Ice']}],
+    ['4xOpt', {quantity: 4, names: ['Opt']}],
+    ['(4) Opt', {quantity: 4, names: ['Opt']}],
+    ['Opt (4)', {quantity: 4, names: ['Opt'], sets: []}],
+    ['Opt [x4]', {quantity: 4, names: ['Opt'], sets: []}],
+    ['Opt - 4', {quantity: 4, names: ['Opt']}],
+    ['Opt 4x (XLN)', {quantity: 4, sets: ['XLN']}],
+    ['Opt (2X2)', {quantity: 1, sets: ['2X2']}],
+    ['Spider-Man 2099', {quantity: 1, names: ['Spider-Man 2099']}],
+    ['1 Opt [XLN] [Foil]', {names: ['Opt'], sets: ['XLN'], foil: true}],
+    ['1 Opt (Foil Etched)', {names: ['Opt'], sets: [], foil: true}],
+    ['1 Opt (non-foil)', {names: ['Opt'], sets: [], foil: false}],
+    ['1 Opt (XLN) LP foil', {sets: ['XLN'], collectorNumber: '', condition: 'LP', foil: true}],
+    ['1 Opt (Heavily Played)', {names: ['Opt'], condition: 'HP'}],
+    ['1 Opt (EX)', {sets: ['EX'], condition: 'NM'}],
+    ['1 Opt+|XLN', {sets: ['XLN'], foil: true}],
+    ['1 Opt(XLN 65)', {sets: ['XLN'], collectorNumber: '65'}],
+    ['1 Foil', {names: ['Foil'], foil: false}],
+    ['Commander: Dina, Soul Steeper', {names: ['Dina, Soul Steeper'], board: 'main'}],
     ['1.5 Opt', {names: ['Opt'], unread: {quantity: '1.5'}}],
     ['-1 Opt', {names: ['Opt'], unread: {quantity: '-1'}}],
     ['0 Opt', {skipReason: SKIP_REASONS.noCopies}],
@@ -87,6 +105,37 @@ describe('the boards of a text list', () => {
   test('a commander in a block of its own is one of the hundred', () => {
     expect(boardsOf('99 A', '', '1 B')).toEqual(['A: main', 'B: main']);
     expect(boardsOf('2 A', '', '98 B')).toEqual(['A: main', 'B: main']);
+  });
+
+  test('a second block is no sideboard where it completes the deck', () => {
+    expect(boardsOf('36 A', '', '24 B')).toEqual(['A: main', 'B: main']);
+    expect(boardsOf('63 A', '', '37 B')).toEqual(['A: main', 'B: main']);
+    expect(boardsOf('40 A', '', '44 B')).toEqual(['A: main', 'B: side']);
+  });
+
+  test('a category is no card, ends the board before it, and may be called Tokens', () => {
+    const category = (title: string, name: string) => [title, `1x ${name} (c21) 1 [${title}]`, ''];
+    expect(
+      boardsOf(
+        ...category('Sideboard', 'A'),
+        ...category('Greed', 'B'),
+        ...category('Tokens', 'C'),
+      ),
+    ).toEqual(['A: side', 'B: main', 'C: main']);
+    expect(boardsOf('Qty,Name,Category', '1,A,Tokens', '1,B,Tokens & Extras')).toEqual([
+      'A: main',
+      SKIP_REASONS.tokens,
+    ]);
+  });
+
+  test("the writer's own headings are skipped, and XMage's layout is no card", () => {
+    expect(boardsOf('Burn', '4 A', '', 'Greed', '2 B', 'LAYOUT MAIN:(1,1)')).toEqual([
+      SKIP_REASONS.heading,
+      'A: main',
+      SKIP_REASONS.heading,
+      'B: main',
+    ]);
+    expect(boardsOf('A', '4 B', 'C')).toEqual(['A: main', 'B: main', 'C: main']);
   });
 
   test('a companion is in the sideboard once', () => {
@@ -165,6 +214,41 @@ describe('a table', () => {
       {quantity: 2, foil: true},
       {quantity: 1, foil: false},
     ]);
+  });
+
+  test.each([
+    ['Name,Total Qty,Foil Qty\nA,3,1\nB,2,2'],
+    ['Name,Count,Foil count,Special foil count\nA,3,1,0\nB,2,0,2'],
+  ])('does not count foils twice where the count includes them: %j', text => {
+    expect(rowsOf(text).map(row => [row.quantity, row.foil])).toEqual([
+      [2, false],
+      [1, true],
+      [2, true],
+    ]);
+  });
+
+  test.each([
+    ['Name,Qty,Extras\nA,1,signed/etchedFoil', {foil: true, unread: null}],
+    ['Name,Qty,Extras\nA,1,proxy/signed', {foil: false, skipReason: SKIP_REASONS.proxy}],
+    ['Name,Qty\nA (Surge Foil),1', {foil: true}],
+    ['Name,Qty\nFoil (Borderless),1', {foil: false}],
+    ['Name,Qty,Condition\nA,1,Lightly Played Foil - Japanese', {foil: true, condition: 'LP'}],
+    ['Name,Qty,Condition\nA,1,NM - LP', {unread: {condition: 'NM - LP'}}],
+    ['idProduct;English Name;Exp.;Condition;Amount\n7;A;XLN;LP;1', {condition: 'MP'}],
+    ['Qty,Name,Printing,Foil\n1,A,XLN,', {sets: ['XLN'], foil: false, unread: null}],
+    ['Card Name,JSON ID\nA,', {quantity: 1, unread: null}],
+    ['Name,Color Category,Status\nA,Red,Not Owned', {skipReason: SKIP_REASONS.notOwned}],
+  ])('reads %j', (text, expected) => {
+    expect(rowsOf(text)).toMatchObject([expected]);
+  });
+
+  test('a heading row or a Maybeboard column places cards', () => {
+    expect(boardsOf('Qty,Name', '4,A', 'Sideboard,', '2,B')).toEqual(['A: main', 'B: side']);
+    expect(boardsOf('Qty,Name,Maybeboard', '1,A,true', '1,B,false')).toEqual([
+      SKIP_REASONS.maybe,
+      'B: main',
+    ]);
+    expect(() => boardsOf('Qty,Name,Sideboard', '3,A,2')).toThrow('Line 2 has "2" under Sideboard');
   });
 
   test('proxies and cards not owned stay out of a collection, but not out of a deck', () => {
@@ -263,6 +347,7 @@ describe('refusals', () => {
     ['Title\nName,Set\nOpt,XLN', /line 2 has no Quantity column/],
     ['Name,Qty\nA,1\n"Opt,1\nB,1', /Line 3 has a quotation mark/],
     ['Name,Qty\n"Opt,1\n"B",1', /Line 2 has a quotation mark/],
+    ['4,Opt,XLN\n1,"Dina, Soul Steeper",STX', /no header/],
     ['Name,Price,Qty\nOpt,1,50,4', /Line 2 has more cells/],
   ])('%j', (text, message) => {
     expect(() => rowsOf(text)).toThrow(message);

@@ -57,5 +57,6 @@ export const SKIP_REASONS = {
   proxy: 'Marked as a proxy',
   noCopies: 'The quantity is 0',
   notACard: 'A total or a note, not a card',
+  heading: 'A heading, not a card',
   byUser: 'Skipped by you',
 } as const;

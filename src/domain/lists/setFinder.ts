@@ -1,4 +1,4 @@
-import {aliasKey, SET_CODES} from './aliases';
+import {aliasKey, SET_CODES, SET_REWORDINGS} from './aliases';
 import {remembered} from './cells';
 
 export interface KnownSet {
@@ -22,6 +22,8 @@ export interface NamedSets {
 }
 
 export type SetFinder = (words: readonly string[]) => NamedSets;
+
+const LONGEST_NAME = 200;
 
 const kindInWords = (words: string): CardKind => {
   if (/\bart series\b/i.test(words)) {
@@ -54,6 +56,14 @@ export const setFinderOver = (sets: readonly KnownSet[]): SetFinder => {
     return set ? [set] : [];
   };
 
+  const meantBy = (word: string): KnownSet[] =>
+    byCode.get(word) ?? byCode.get(SET_CODES.get(word) ?? '') ?? named(word);
+  const reworded = (word: string): string =>
+    SET_REWORDINGS.reduce(
+      (text, [from, to]) => text.replace(from, to),
+      word.slice(0, LONGEST_NAME),
+    );
+
   /** A set that the catalogue lacks still shows its kind: "T" or "A" before a main set's code. */
   const kindOfUnknown = (code: string): CardKind =>
     code.length > 3 && byCode.has(code.slice(1))
@@ -62,9 +72,8 @@ export const setFinderOver = (sets: readonly KnownSet[]): SetFinder => {
 
   const find = remembered((joined): NamedSets => {
     const words = joined === '' ? [] : joined.toLowerCase().split('\n');
-    const found = words.flatMap(
-      word => byCode.get(word) ?? byCode.get(SET_CODES.get(word) ?? '') ?? named(word),
-    );
+    const exact = words.flatMap(meantBy);
+    const found = exact.length > 0 ? exact : words.map(reworded).flatMap(meantBy);
     const codes = [...new Set(found.map(set => set.code))];
     const [first] = found;
     const kinds = [

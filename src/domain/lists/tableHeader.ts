@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import {Refusal} from '../errors';
-import {aliasKey, COLUMNS, type Field} from './aliases';
+import {aliasKey, COLUMNS, hasHabit, type Field} from './aliases';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 
@@ -27,14 +27,31 @@ const asHeader = (line: string, index: number, delimiter: string): TableHeader =
       aliases.map(alias => keys.indexOf(alias)).filter(position => position >= 0),
     ]),
   ) as TableHeader['columns'];
+  // Beside a Foil column, and with no other for the set, "Printing" is the set: TappedOut's decks.
+  if (columns.set.length === 0 && keys.includes('foil')) {
+    columns.set = columns.foil.filter(position => keys[position] === 'printing');
+    columns.foil = columns.foil.filter(position => keys[position] !== 'printing');
+  }
   return {index, delimiter, titles, keys, columns};
 };
 
-const hasQuantity = ({columns}: TableHeader): boolean =>
-  columns.quantity.length + columns.foilQuantity.length > 0;
+const hasQuantity = ({columns, keys}: TableHeader): boolean =>
+  columns.quantity.length + columns.foilQuantity.length > 0 || hasHabit(keys, 'rowPerCopy');
 
 const knownColumns = ({columns}: TableHeader): number =>
   new Set(Object.values(columns).flat()).size;
+
+/** Three or more cells in each line, one of them a number. A name's own comma has a space after it. */
+const isBareTable = (lines: readonly string[]): boolean => {
+  const opening = lines.slice(0, SEARCHED_LINES).filter(line => line.trim() !== '');
+  return (
+    opening.length > 0 &&
+    opening.every(line => {
+      const cells = line.split(/,(?! )|[;\t]/, 100).filter(cell => /^[^([]/.test(cell));
+      return cells.length >= 3 && cells.some(cell => /^"?\d+"?$/.test(cell));
+    })
+  );
+};
 
 /** The line that names the columns, or null for a list that is not a table. */
 export const findHeader = (lines: readonly string[]): TableHeader | null => {
@@ -56,6 +73,12 @@ export const findHeader = (lines: readonly string[]): TableHeader | null => {
     throw new Refusal(
       `The header on line ${incomplete.index + 1} has no ${missing} column. A table needs Name ` +
         'and Quantity: export it again with both, or rename the column that holds them.',
+    );
+  }
+  if (isBareTable(lines)) {
+    throw new Refusal(
+      'This table has no header. Add a first line that names its columns, such as ' +
+        '"Quantity,Name,Set".',
     );
   }
   return null;

@@ -1,4 +1,4 @@
-import {aliasKey, foilOf, gradesFor, SECTIONS, type Section} from './aliases';
+import {foilOf, gradeOf, sectionOfCategories, type Section} from './aliases';
 import {quantityOf} from './cells';
 import type {ListRow} from './rows';
 
@@ -7,26 +7,28 @@ export interface TextLine {
   hasQuantity: boolean;
   /** The board that the line names for itself. */
   section: Section | undefined;
+  /** What stands in its closing brackets, as written. */
+  categories: string;
 }
 
 /** Far longer than any card's line. Beyond it nothing is picked apart, which bounds the patterns. */
 const LONGEST_LINE = 500;
 
-const GRADES = gradesFor([]);
-
 // A spaced "x" is a multiplier only in lower case and before a name: X is a card too.
-const LEADING_QUANTITY = /^([x×]?-?\d+(?:[.,]\d*)?[xX×]?)(?: [x×](?= +[^([]))?[\s,;]+(?=\S)/;
-const TRAILING_QUANTITY = /(?:\s[x×] ?|[\t,;])(\d+)$/;
+const LEADING_QUANTITY =
+  /^\(?([x×]?-?\d+(?:[.,]\d*)?[xX×]?)(?:[)*]| [x×](?= +[^([]))?(?:[\s,;]+(?=\S)|(?<=\dx)(?=[A-Z]))/;
+const TRAILING_QUANTITY = /(?:\s[xX×] ?|[\t;]|[,:] ?|\s[-–] )(\d+)$/;
+const QUANTITY_AFTER_NAME = /\s([x×]\d+|\d+[x×])(?= [([*]|$)/;
+const ENCLOSED_QUANTITY = /\s[([]([x×]?[1-9]\d?[x×]?)[)\]]$/;
 const LEADING_SET = /^\[(\w*)(?:[:#]([^\]]+))?\] */;
-const SET_AND_NUMBER = / \(([^()]*)\)(?: +#?([^\s()]+))?$/;
+const SET_AND_NUMBER = / ?\(([^()]*)\)(?: +#?([^\s()]+))?$/;
 const BRACKETS = / \[([^[\]]*)\](?: +#?(\d\S*))?$/;
+const CODE_AND_NUMBER = /^([a-z\d]{3})[ :#]+(\d{1,3}[a-z★]?)$/i;
 
-/** Archidekt's first category places the card: "[Maybeboard{noDeck},Ramp]". */
-const sectionOfCategories = (categories: string): Section | undefined => {
-  const first = categories.split(',')[0]!;
-  const section = SECTIONS.get(aliasKey(first.split('{')[0]!));
-  return first.includes('{noDeck}') && section !== 'side' ? 'maybe' : section;
-};
+// Only grades that are no set's code: "(EX)" is Exodus.
+const TRAIT = String.raw`(?:[\w-]+ )?(?:non-?)?foil(?: etched)?|etched|f|nm|lp|sp|mp|hp|dmg|damaged|near mint|\w+ly played`;
+const MARKER = new RegExp(String.raw` (?:\*([\w-]+)\*|[([](${TRAIT})[)\]])(?= |$)`, 'i');
+const LAST_WORD = /(?: -|,)? ((?:non[- ]?)?foil|nm|lp|mp|hp|dmg)$/i;
 
 /** Reads "4x Name (SET) 12 *F* [Category] #tag" and its relatives. All but the name is optional. */
 export const readTextLine = (text: string, lineNumber: number): TextLine => {
@@ -46,7 +48,7 @@ export const readTextLine = (text: string, lineNumber: number): TextLine => {
     skipReason: null,
   };
   if (text.length > LONGEST_LINE) {
-    return {row, hasQuantity: false, section: undefined};
+    return {row, hasQuantity: false, section: undefined, categories: ''};
   }
 
   let rest = text;
@@ -59,13 +61,18 @@ export const readTextLine = (text: string, lineNumber: number): TextLine => {
     return part;
   };
   const notePrinting = (set: string | undefined, number: string | undefined): void => {
-    row.sets.push(...(set ? [set] : []));
-    row.collectorNumber ||= number ?? '';
+    const [, code = set, ownNumber = number] = (set && !number && CODE_AND_NUMBER.exec(set)) || [];
+    row.sets.push(...(code ? [code] : []));
+    row.collectorNumber ||= ownNumber ?? '';
   };
 
   take('', /^[-*•] /);
-  let section: Section | undefined = take(':', /^SB:/i) ? 'side' : undefined;
-  const count = (take('', LEADING_QUANTITY) ?? take('', TRAILING_QUANTITY))?.[1];
+  let section: Section | undefined = take('', /^SB(:| (?=\d))/i) ? 'side' : undefined;
+  section ??= take(':', /^commander:/i) ? 'main' : undefined;
+  const count = (take('', LEADING_QUANTITY) ??
+    take('', TRAILING_QUANTITY) ??
+    take('', QUANTITY_AFTER_NAME) ??
+    take('', ENCLOSED_QUANTITY))?.[1];
   if (count !== undefined) {
     const quantity = quantityOf(count);
     row.quantity = quantity ?? 0;
@@ -79,11 +86,13 @@ export const readTextLine = (text: string, lineNumber: number): TextLine => {
   rest = rest.includes('#') ? rest.replace(/([)\]]) #(?=\d\S*( [*#[]|$))/, '$1 ') : rest;
   row.tags = (take(' #', / #.*$/)?.[0].split(/ #!?/) ?? []).map(tag => tag.trim()).filter(Boolean);
 
-  for (let marker; (marker = take('', / (?:\*([\w-]+)\*|\((f|foil|etched)\))(?= |$)/i));) {
+  for (let marker; (marker = take('', MARKER) ?? take('', LAST_WORD));) {
     const word = marker[1] ?? marker[2]!;
     row.foil ||= foilOf(word) === true;
-    row.condition = GRADES.get(aliasKey(word)) ?? row.condition;
+    row.condition = gradeOf(word) ?? row.condition;
   }
+  // Forge's mark for a foil.
+  row.foil ||= rest.includes('+|');
 
   const leadingSet = take('[', LEADING_SET);
   notePrinting(leadingSet?.[1], leadingSet?.[2]);
@@ -101,5 +110,5 @@ export const readTextLine = (text: string, lineNumber: number): TextLine => {
   }
   // With no number after them, the parentheses may belong to the name: "Hazmat Suit (Used)".
   row.names = set && !set[2] ? [withParentheses, rest] : [rest];
-  return {row, hasQuantity: count !== undefined, section};
+  return {row, hasQuantity: count !== undefined, section, categories: brackets?.[1] ?? ''};
 };

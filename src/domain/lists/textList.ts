@@ -1,15 +1,18 @@
 import {nameKey} from '../folding';
-import {aliasKey, SECTIONS, type Section} from './aliases';
+import {aliasKey, sectionOfCategories, SECTIONS, type Section} from './aliases';
 import {BATCH_LINES, SKIP_REASONS} from './rows';
 import type {ParsedList, ImportTarget, ListRow, RowBatch} from './rows';
 import {readTextLine} from './textLine';
 
 const COMMANDER_DECK_SIZE = 100;
+const SMALLEST_DECK = 40;
+const LARGEST_SIDEBOARD = 15;
 const LONGEST_HEADING = 40;
 
 const TITLE = /^(?:\/\/\s*)?(?:deck )?name\s*[:=]\s*(.+)/i;
 const ABOUT_TITLE = /^name\s+(.+)/i;
-const COMMENT = /^(\/\/|#|[-=_*]{3,}$)/;
+// LAYOUT lines hold the arrangement of XMage's editor.
+const COMMENT = /^(\/\/|#|[-=_*]{3,}$|LAYOUT (MAIN|SIDEBOARD):)/;
 
 /** "Sideboard", "SIDEBOARD:", "//Sideboard", "Creatures (12)", "24 Lands". */
 const headingOf = (line: string): Section | undefined =>
@@ -27,14 +30,51 @@ const tidied = (line: string): string => {
   return text[0] === '"' && text.endsWith('"') ? text.slice(1, -1).replace(/""/g, '"') : text;
 };
 
+/** A category's own heading, which the card below it names too. Each one ends the board before. */
+const categoryHeadingOf = (line: string, next: string | undefined): Section | undefined => {
+  if (line === '' || !next?.includes(`[${line}`)) {
+    return undefined;
+  }
+  const section = sectionOfCategories(readTextLine(tidied(next), 0).categories);
+  return section === undefined || section === 'group' ? 'main' : section;
+};
+
+interface Block {
+  rows: ListRow[];
+  /** Those without a quantity. */
+  bareRows: ListRow[];
+}
+
+const hasQuantities = ({rows, bareRows}: Block): boolean => rows.length > bareRows.length;
+
+/** Where only the first lines of blocks lack a quantity, they are headings, though "Greed" is a card. */
+const skipOwnHeadings = (blocks: Block[]): boolean => {
+  const headed = blocks.filter(block => block.bareRows.length > 0);
+  const areHeadings =
+    headed.length > 1 &&
+    headed.every(
+      block =>
+        hasQuantities(block) && block.bareRows.length === 1 && block.bareRows[0] === block.rows[0],
+    );
+  for (const {rows} of areHeadings ? headed : []) {
+    rows[0]!.skipReason = SKIP_REASONS.heading;
+  }
+  return areHeadings;
+};
+
 const copiesIn = (rows: readonly ListRow[]): number =>
   rows.reduce((sum, row) => sum + row.quantity, 0);
 
-/** With no headings, the second of two blocks is the sideboard, unless one is a deck's commanders. */
+/** With no headings, the second of two blocks is the sideboard, unless they are parts of one deck. */
 const markSecondBlock = (blocks: ListRow[][]): void => {
-  const sizes = blocks.map(copiesIn);
-  const holdsCommanders = sizes[0]! + sizes[1]! === COMMANDER_DECK_SIZE && sizes.some(n => n <= 2);
-  if (blocks.length === 2 && !holdsCommanders) {
+  const [first = 0, second = 0] = blocks.map(copiesIn);
+  const isHundred = first + second === COMMANDER_DECK_SIZE;
+  // A sealed pool's sideboard has any size, but follows a whole deck.
+  const isOneDeck =
+    second > LARGEST_SIDEBOARD
+      ? isHundred || first < SMALLEST_DECK
+      : isHundred && Math.min(first, second) <= 2;
+  if (blocks.length === 2 && !isOneDeck) {
     blocks[1]!.forEach(row => (row.board = 'side'));
   }
 };
@@ -50,7 +90,7 @@ const skipRepeatedCompanions = (companions: ListRow[], sideboard: ListRow[]): vo
 
 /** Boards are only settled by the last line, so rows already given are amended at the end. */
 function* rowBatches(lines: readonly string[], target: ImportTarget): Generator<RowBatch> {
-  const blocks: {rows: ListRow[]; hasQuantities: boolean}[] = [];
+  const blocks: Block[] = [];
   const companions: ListRow[] = [];
   const sideboard: ListRow[] = [];
   let rows: ListRow[] = [];
@@ -60,7 +100,7 @@ function* rowBatches(lines: readonly string[], target: ImportTarget): Generator<
 
   for (let index = 0; index < lines.length; index++) {
     const text = tidied(lines[index]!);
-    const heading = headingOf(text);
+    const heading = categoryHeadingOf(text, lines[index + 1]) ?? headingOf(text);
     if (text === '') {
       startsBlock = true;
       // Some sites write no "Deck" after these short sections.
@@ -85,12 +125,14 @@ function* rowBatches(lines: readonly string[], target: ImportTarget): Generator<
         row.skipReason = SKIP_REASONS.noCopies;
       }
       if (startsBlock) {
-        blocks.push({rows: [], hasQuantities: false});
+        blocks.push({rows: [], bareRows: []});
         startsBlock = false;
       }
       const block = blocks[blocks.length - 1]!;
       block.rows.push(row);
-      block.hasQuantities ||= hasQuantity;
+      if (!hasQuantity) {
+        block.bareRows.push(row);
+      }
       rows.push(row);
     }
     if (rows.length === BATCH_LINES) {
@@ -99,9 +141,9 @@ function* rowBatches(lines: readonly string[], target: ImportTarget): Generator<
     }
   }
 
-  if (!hasHeadings) {
+  if (!skipOwnHeadings(blocks) && !hasHeadings) {
     // In a list with quantities, a block without any is a title or a note.
-    const counted = blocks.filter(block => block.hasQuantities);
+    const counted = blocks.filter(hasQuantities);
     markSecondBlock((counted.length > 0 ? counted : blocks).map(block => block.rows));
   }
   skipRepeatedCompanions(companions, sideboard);
