@@ -1,3 +1,4 @@
+import {useBottomSheetInternal, useBottomSheetScrollableCreator} from '@gorhom/bottom-sheet';
 import {FlashList, type FlashListProps, type FlashListRef} from '@shopify/flash-list';
 import {useEffect, useImperativeHandle, useRef, type Ref} from 'react';
 import {StyleSheet, View} from 'react-native';
@@ -20,6 +21,9 @@ const Gap = () => <View style={styles.gap} />;
 /** A virtualised page of cards, with the page's gutter and the gap between them. */
 const CardStack = <Item,>({ref, clearance, scrollKey, ...rest}: Props<Item>) => {
   const list = useRef<FlashListRef<Item>>(null);
+  // In a sheet, the sheet's own drag would take a plain list's scrolling on Android.
+  const SheetScroller = useBottomSheetScrollableCreator();
+  const isInSheet = useBottomSheetInternal(true) !== null;
   useImperativeHandle(ref, () => list.current!);
   useEffect(() => {
     if (scrollKey !== undefined) {
@@ -29,6 +33,7 @@ const CardStack = <Item,>({ref, clearance, scrollKey, ...rest}: Props<Item>) => 
   return (
     <FlashList
       ref={list}
+      renderScrollComponent={isInSheet ? SheetScroller : undefined}
       contentContainerStyle={usePagePadding(clearance)}
       ItemSeparatorComponent={Gap}
       maintainVisibleContentPosition={STAY_PUT}

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {KeyboardAvoidingView, ScrollView, useWindowDimensions, View} from 'react-native';
 import Modal from 'react-native-modal';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {makeStyles, radius, space} from '../theme';
 import AppText from './AppText';
 
@@ -15,15 +16,30 @@ interface Props {
   onHidden?: () => void;
   /** Set while it holds typed text, so that a stray tap outside loses nothing. */
   holdsInput?: boolean;
+  /** Drawn in place, with no native window. Only for a dialog at the app's root. */
+  inPlace?: boolean;
   actions: ReactNode;
   children?: ReactNode;
 }
 
-const Dialog = ({visible, title, onCancel, onHidden, holdsInput, actions, children}: Props) => {
+const Dialog = ({
+  visible,
+  title,
+  onCancel,
+  onHidden,
+  holdsInput,
+  inPlace,
+  actions,
+  children,
+}: Props) => {
   const styles = useStyles();
   const {width, height} = useWindowDimensions();
+  const {top, bottom} = useSafeAreaInsets();
+  const marginTop = top + space.s;
   return (
     <Modal
+      coverScreen={!inPlace}
+      style={{marginTop, marginBottom: bottom + space.s}}
       isVisible={visible}
       aria-label={title}
       onBackdropPress={holdsInput ? undefined : onCancel}
@@ -39,7 +55,10 @@ const Dialog = ({visible, title, onCancel, onHidden, holdsInput, actions, childr
       backdropTransitionOutTiming={1}
       backdropOpacity={0.5}>
       {/* The modal's own avoidKeyboard does nothing on Android. */}
-      <KeyboardAvoidingView behavior="padding" style={styles.room}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={marginTop}
+        style={styles.room}>
         <View style={styles.card}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <AppText variant="title" role="heading">

@@ -1,13 +1,23 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
+import {Keyboard, Platform, StyleSheet, View} from 'react-native';
 import {useQuestions} from '../stores/question';
 import AppText from './AppText';
 import Button from './Button';
 import Dialog from './Dialog';
 
+// iOS refuses to present a modal while another is still closing, and React Native does not try
+// again. A question often follows a dialog or the sign-in browser, so there it needs no modal.
+const IN_PLACE = Platform.OS === 'ios';
+
 /** Shows the questions put with `ask`. */
 const QuestionHost = () => {
   const question = useQuestions(state => state.open[0]);
   const [answer, setAnswer] = useState<{value: unknown} | null>(null);
+  useEffect(() => {
+    if (question) {
+      Keyboard.dismiss();
+    }
+  }, [question]);
   if (!question) {
     return null;
   }
@@ -16,8 +26,9 @@ const QuestionHost = () => {
     setAnswer(null);
     question.settle(answer?.value ?? null);
   };
-  return (
+  const dialog = (
     <Dialog
+      inPlace={IN_PLACE}
       visible={answer === null}
       title={question.title}
       onCancel={handleCancel}
@@ -37,6 +48,13 @@ const QuestionHost = () => {
       }>
       {!!question.message && <AppText>{question.message}</AppText>}
     </Dialog>
+  );
+  return IN_PLACE ? (
+    <View aria-modal style={StyleSheet.absoluteFill}>
+      {dialog}
+    </View>
+  ) : (
+    dialog
   );
 };
 

@@ -12,6 +12,7 @@ import {makeStyles, radius, READING_WIDTH, space} from '../theme';
 import AppText from './AppText';
 import BottomBar from './BottomBar';
 import IconButton from './IconButton';
+import SheetScroll from './SheetScroll';
 import type {SheetControl} from './useSheet';
 
 const TALL = ['92%'];
@@ -110,9 +111,7 @@ const Sheet = ({control, title, onClosed, size = 'fit', flush, footer, children}
           {size === 'list' ? (
             <View style={styles.grow}>{children}</View>
           ) : (
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              {body}
-            </BottomSheetScrollView>
+            <SheetScroll>{body}</SheetScroll>
           )}
           {foot}
         </View>

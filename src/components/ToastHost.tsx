@@ -1,5 +1,5 @@
 import {useEffect} from 'react';
-import {AccessibilityInfo, Platform, View} from 'react-native';
+import {AccessibilityInfo, Keyboard, Platform, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {hideToast, useToast} from '../stores/toast';
 import {makeStyles, radius, space, TOUCH_TARGET} from '../theme';
@@ -31,8 +31,10 @@ const ToastHost = () => {
     return null;
   }
   const {message, action, isError} = toast;
+  // On Android the whole app makes room for the keyboard.
+  const keyboard = Platform.OS === 'ios' ? Keyboard.metrics()?.height : undefined;
   return (
-    <View style={[styles.layer, {bottom: bottom + LIFT}]}>
+    <View style={[styles.layer, {bottom: keyboard ? keyboard + space.l : bottom + LIFT}]}>
       <View
         role={isError ? 'alert' : 'status'}
         aria-live="polite"

@@ -1,4 +1,5 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {Platform} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Icon, {type IconName} from '../components/Icon';
 import CollectionTabScreen from '../screens/collection/CollectionTabScreen';
@@ -34,6 +35,7 @@ const TabBar = () => {
         // The label may use its button's padding: "Collection" needs it on a narrow phone.
         tabBarLabelStyle: {...typeScale.caption, marginHorizontal: -space.xs, maxWidth: 200},
         tabBarAllowFontScaling: false,
+        tabBarHideOnKeyboard: Platform.OS === 'android',
         tabBarStyle: {height: BAR_HEIGHT + bottom},
         tabBarIcon: ({focused}) => (
           <Icon name={ICONS[route.name]} tone={focused ? 'accent' : 'secondaryText'} />

@@ -57,7 +57,7 @@ const BarList = ({bars, total}: Props) => {
 const styles = StyleSheet.create({
   list: {gap: space.s},
   row: {flexDirection: 'row', alignItems: 'center', gap: space.s},
-  label: {width: '38%'},
+  label: {minWidth: '38%', maxWidth: '60%'},
   track: {flex: 1},
   count: {minWidth: 44, textAlign: 'right', fontVariant: ['tabular-nums']},
 });
