@@ -101,3 +101,14 @@ test('past the cap, the oldest pictures go first', async () => {
   }
   expect(fs.readdirSync(FOLDER).sort()).toEqual(['a', 'b', 'new_front.jpg']);
 });
+
+test('a picture is kept on Android too, where a blob has no type', async () => {
+  const untyped = http.interceptors.response.use(reply => ({
+    ...reply,
+    data: new Blob([reply.data]),
+  }));
+  const uri = await findPicture('/media/a_front.jpg').finally(() =>
+    http.interceptors.response.eject(untyped),
+  );
+  expect(fs.readFileSync(fileURLToPath(uri!))).toEqual(BYTES);
+});

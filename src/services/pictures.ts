@@ -24,9 +24,13 @@ const evictOldest = async (): Promise<void> => {
 
 const download = async (path: string): Promise<Blob | null> => {
   try {
-    const {data} = await http.get<Blob>(path, {responseType: 'blob', timeout: PICTURE_TIMEOUT_MS});
-    // A hotel's or shop's sign-in page answers every request with 200.
-    if (!data.type.startsWith('image/')) {
+    const {data, headers} = await http.get<Blob>(path, {
+      responseType: 'blob',
+      timeout: PICTURE_TIMEOUT_MS,
+    });
+    // A hotel's or shop's sign-in page answers every request with 200. The header tells,
+    // because on Android a blob has no type.
+    if (!String(headers['content-type']).startsWith('image/')) {
       throw new Error('The answer was not a picture.');
     }
     return data;
