@@ -61,6 +61,8 @@ const createAccount = async (store: Store, email: string, password: string): Pro
   });
 };
 
+const wrongPassword = (): ApiError => new ApiError(401, 'The email or password is wrong.');
+
 const checkPassword = async (
   store: Store,
   email: string,
@@ -79,11 +81,25 @@ const checkPassword = async (
     for (const allowance of guesses) {
       await spend(store, allowance);
     }
-    throw new ApiError(401, 'The email or password is wrong.');
+    throw wrongPassword();
   }
   // Again, or guesses sent all at once would each pass the first check.
   await refuseIfLocked();
-  return startSession(store, identity.user_id);
+  return store.transaction().execute(async tx => {
+    // A reset may have finished during the check. This write makes one that has not wait its turn.
+    const unchanged = await tx
+      .updateTable('identities')
+      .set({password_hash: identity.password_hash})
+      .where('provider', '=', 'email')
+      .where('subject', '=', email)
+      .where('password_hash', '=', identity.password_hash)
+      .returning('user_id')
+      .executeTakeFirst();
+    if (!unchanged) {
+      throw wrongPassword();
+    }
+    return startSession(tx, unchanged.user_id);
+  });
 };
 
 const resetRoutes: ApiRoutes = async (app, {store, settings}) => {
@@ -162,13 +178,14 @@ const resetRoutes: ApiRoutes = async (app, {store, settings}) => {
       const passwordHash = await hash(normalised(password));
       return store.transaction().execute(async tx => {
         await tx.deleteFrom('reset_codes').where('user_id', '=', userId).execute();
-        await tx.deleteFrom('sessions').where('user_id', '=', userId).execute();
         await tx
           .updateTable('identities')
           .set({password_hash: passwordHash, verified_email: email})
           .where('provider', '=', 'email')
           .where('subject', '=', email)
           .execute();
+        // After the new password, so that a sign-in under way with the old one is ended too.
+        await tx.deleteFrom('sessions').where('user_id', '=', userId).execute();
         for (const allowance of guessesAt(email, request, settings.WRONG_PASSWORDS)) {
           await restore(tx, allowance);
         }

@@ -103,6 +103,22 @@ for (const database of ['SQLite', 'PostgreSQL']) {
       expect((await post('/auth/email/reset/confirm', again)).status).toBe(400);
     });
 
+    it('leaves no session to someone who is signing in with the old password during a reset', async () => {
+      const {email} = await signIn(client());
+      const tokens: string[] = [];
+      const keepSigningIn = async () => {
+        for (;;) {
+          tokens.push((await signIn(client(), email)).token);
+        }
+      };
+      const signingIn = Promise.allSettled(Array.from({length: 6}, keepSigningIn));
+      await resetTo(email, 'a new password');
+      await signingIn;
+      for (const token of tokens) {
+        expect((await callerOn(client(), token)('get', '/sync/pull')).status).toBe(401);
+      }
+    });
+
     it("takes no code for another's account, and none after five wrong tries", async () => {
       const [owner, other] = [await signIn(client()), await signIn(client())];
       await Promise.all([owner, other].map(({email}) => post('/auth/email/reset', {email})));
