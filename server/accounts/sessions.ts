@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import type {FastifyInstance} from 'fastify';
+import type {FastifyInstance, FastifyRequest} from 'fastify';
 import type {Grant} from '../../src/domain/accounts';
 import {ApiError, type ApiRoutes} from '../api';
 import type {Store} from '../store/tables';
@@ -11,8 +11,9 @@ const IDLE_LIFE_MS = 365 * DAY_MS;
 
 declare module 'fastify' {
   interface FastifyRequest {
-    /** Set only on routes behind `requireSession`. */
+    /** Set only on routes behind `requireSession`, as is `pulledTo`. */
     userId: string;
+    pulledTo: number;
   }
 }
 
@@ -32,14 +33,33 @@ export const startSession = async (store: Store, userId: string): Promise<Grant>
   const token = randomSecret();
   await store
     .insertInto('sessions')
-    .values({token_hash: digestOf(token), user_id: userId, expires_at: Date.now() + IDLE_LIFE_MS})
+    .values({
+      token_hash: digestOf(token),
+      user_id: userId,
+      pulled_to: 0,
+      expires_at: Date.now() + IDLE_LIFE_MS,
+    })
     .execute();
   return {token, userId};
+};
+
+export const notePulledTo = async (
+  store: Store,
+  request: FastifyRequest,
+  position: number,
+): Promise<void> => {
+  await store
+    .updateTable('sessions')
+    .set({pulled_to: position})
+    .where('token_hash', '=', tokenHashOf(request.headers.authorization))
+    .where('pulled_to', '<', position)
+    .execute();
 };
 
 /** Puts every route of this plugin behind a bearer token, checked before the body is read. */
 export const requireSession = (app: FastifyInstance, store: Store): void => {
   app.decorateRequest('userId', '');
+  app.decorateRequest('pulledTo', 0);
   app.addHook('onRoute', route => {
     route.schema = {...route.schema, security: [{session: []}]};
   });
@@ -48,7 +68,7 @@ export const requireSession = (app: FastifyInstance, store: Store): void => {
     const tokenHash = tokenHashOf(request.headers.authorization);
     const session = await store
       .selectFrom('sessions')
-      .select(['user_id', 'expires_at'])
+      .select(['user_id', 'pulled_to', 'expires_at'])
       .where('token_hash', '=', tokenHash)
       .where('expires_at', '>', now)
       .executeTakeFirst();
@@ -63,6 +83,7 @@ export const requireSession = (app: FastifyInstance, store: Store): void => {
         .execute();
     }
     request.userId = session.user_id;
+    request.pulledTo = session.pulled_to;
     reply.header('cache-control', 'no-store');
   });
 };

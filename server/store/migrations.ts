@@ -13,7 +13,9 @@ const STEPS: Record<string, string[]> = {
        verified_email TEXT, password_hash TEXT, PRIMARY KEY (provider, subject))`,
     'CREATE INDEX identities_by_user ON identities (user_id)',
     'CREATE INDEX identities_by_email ON identities (verified_email)',
-    `CREATE TABLE sessions (token_hash TEXT PRIMARY KEY, ${OWNER}, expires_at BIGINT NOT NULL)`,
+    `CREATE TABLE sessions (
+       token_hash TEXT PRIMARY KEY, ${OWNER}, pulled_to BIGINT NOT NULL,
+       expires_at BIGINT NOT NULL)`,
     'CREATE INDEX sessions_by_user ON sessions (user_id)',
     `CREATE TABLE reset_codes (
        ${OWNER} PRIMARY KEY, code_hash TEXT NOT NULL, attempts INTEGER NOT NULL,

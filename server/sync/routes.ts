@@ -1,4 +1,7 @@
 import {
+  CURSOR_HEADER,
+  CURSOR_UNKNOWN,
+  cursorHeadersSchema,
   KINDS,
   pullQuerySchema,
   pullReplySchema,
@@ -6,10 +9,21 @@ import {
   pushReplySchema,
   pushSchema,
 } from '../../src/domain/sync/wire';
-import type {ApiRoutes} from '../api';
+import {notePulledTo} from '../accounts/sessions';
+import {ApiError, type ApiRoutes} from '../api';
 import {pullRecords, pushRecords} from './records';
 
 export const syncRoutes: ApiRoutes = async (app, {store, settings}) => {
+  app.addHook('preHandler', async ({headers, pulledTo}) => {
+    const cursor = headers[CURSOR_HEADER];
+    if (typeof cursor === 'string' && Date.parse(cursor) > pulledTo) {
+      throw new ApiError(
+        CURSOR_UNKNOWN,
+        'This session was not given that cursor. Pull from the start.',
+      );
+    }
+  });
+
   app.post(
     '/sync/push',
     {
@@ -18,6 +32,7 @@ export const syncRoutes: ApiRoutes = async (app, {store, settings}) => {
         tags: ['Sync'],
         summary: 'Send queued records; safe to repeat',
         description: `Each record is {kind, id, updatedAt, deleted, data}. Kinds: ${KINDS.join(', ')}.`,
+        headers: cursorHeadersSchema,
         body: pushSchema,
         response: {200: pushReplySchema},
       },
@@ -33,10 +48,17 @@ export const syncRoutes: ApiRoutes = async (app, {store, settings}) => {
       schema: {
         tags: ['Sync'],
         summary: 'Fetch a page of the changes after `since`',
+        headers: cursorHeadersSchema,
         querystring: pullQuerySchema,
         response: {200: pullReplySchema},
       },
     },
-    ({userId, query}) => pullRecords(store, userId, query.since),
+    async request => {
+      const page = await pullRecords(store, request.userId, request.query.since);
+      if (page.records.length > 0) {
+        await notePulledTo(store, request, Date.parse(page.lastPulledAt));
+      }
+      return page;
+    },
   );
 };

@@ -19,6 +19,8 @@ if (!hasPostgres && process.env.CI) {
   throw new Error('CI needs PostgreSQL: install the postgresql package.');
 }
 
+export const postgresProgram = (name: string) => path.join(binFolder!, name);
+
 const freePort = async () => {
   const probe = net.createServer().listen(0, '127.0.0.1');
   await once(probe, 'listening');
@@ -40,13 +42,13 @@ export const startPostgres = async () => {
   }
   const options = {...owner, cwd: folder};
   execFileSync(
-    path.join(binFolder!, 'initdb'),
+    postgresProgram('initdb'),
     ['-D', folder, '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync'],
     options,
   );
   const port = await freePort();
   const child = spawn(
-    path.join(binFolder!, 'postgres'),
+    postgresProgram('postgres'),
     ['-D', folder, '-h', '127.0.0.1', '-p', String(port), '-k', ''],
     options,
   );

@@ -11,13 +11,24 @@ import {
   type Write,
 } from '../../src/domain/sync/ledger';
 import {mergePush, type Account} from '../../src/domain/sync/merge';
-import {pullQuerySchema, pushSchema, type Kind} from '../../src/domain/sync/wire';
+import {
+  CURSOR_HEADER,
+  CURSOR_UNKNOWN,
+  pullQuerySchema,
+  pushSchema,
+  type Kind,
+} from '../../src/domain/sync/wire';
 
 interface User extends Account {
   id: string;
   email: string;
   password: string;
   writes: Map<string, Write>;
+}
+
+interface Session {
+  user: User;
+  pulledTo: number;
 }
 
 type Answer = [status: number, body?: unknown];
@@ -49,7 +60,7 @@ const recordsOf = (user: User): RecordSource => {
 export const createStandIn = ({now = Date.now, recordLimit = 1_000_000, pageSize = 2000} = {}) => {
   const controls = {delayMs: 0, failWith: null as number | 'network' | null};
   const users = new Set<User>();
-  const sessions = new Map<string, User>();
+  const sessions = new Map<string, Session>();
   const shares = new Map<string, {user: User; wishlistId: string}>();
 
   const signIn = (body: unknown): Answer => {
@@ -69,7 +80,7 @@ export const createStandIn = ({now = Date.now, recordLimit = 1_000_000, pageSize
       return refusal(401, 'The email or password is wrong.');
     }
     const token = newId();
-    sessions.set(token, user);
+    sessions.set(token, {user, pulledTo: 0});
     return [200, {token, userId: user.id}];
   };
 
@@ -87,11 +98,15 @@ export const createStandIn = ({now = Date.now, recordLimit = 1_000_000, pageSize
     return [200, {rejected}];
   };
 
-  const pull = (user: User, query: unknown): Answer => {
+  const pull = (session: Session, query: unknown): Answer => {
     const {since} = pullQuerySchema.parse(query);
-    const writes = [...user.writes.values()].filter(write => write.position > since);
+    const writes = [...session.user.writes.values()].filter(write => write.position > since);
     writes.sort((a, b) => a.position - b.position);
-    return [200, pageOf(writes, since, pageSize)];
+    const page = pageOf(writes, since, pageSize);
+    if (writes.length > 0) {
+      session.pulledTo = Math.max(session.pulledTo, Date.parse(page.lastPulledAt));
+    }
+    return [200, page];
   };
 
   const liveWishlist = async (user: User, id: string) =>
@@ -141,15 +156,19 @@ export const createStandIn = ({now = Date.now, recordLimit = 1_000_000, pageSize
       return shared(url.slice('/shared/'.length));
     }
     const token = String(config.headers.Authorization).replace('Bearer ', '');
-    const user = sessions.get(token);
-    if (!user || !users.has(user)) {
+    const session = sessions.get(token);
+    if (!session || !users.has(session.user)) {
       return refusal(401, 'You are signed out. Sign in again.');
     }
+    if (Date.parse(String(config.headers[CURSOR_HEADER])) > session.pulledTo) {
+      return refusal(CURSOR_UNKNOWN, 'This session was not given that cursor.');
+    }
+    const {user} = session;
     switch (call) {
       case 'post /sync/push':
         return push(user, body);
       case 'get /sync/pull':
-        return pull(user, {since: params?.since ?? undefined});
+        return pull(session, {since: params?.since ?? undefined});
       case 'post /auth/signout':
         sessions.delete(token);
         return [204];

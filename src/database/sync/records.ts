@@ -1,6 +1,6 @@
 import {KINDS, type DataOf, type Kind, type WireRecord} from '../../domain/sync/wire';
 import type {Sql, Transaction} from '../connection';
-import {SYNCED_TABLES, type SyncedTable} from './tables';
+import {SYNCED_TABLES, UNCONFIRMED, type SyncedTable} from './tables';
 
 /** A place in the queue, which runs by kind and then by row. */
 export interface QueuePlace {
@@ -71,20 +71,24 @@ export const acknowledge = async (tx: Transaction, sent: readonly WireRecord[]):
 
 const hasData = (record: WireRecord): boolean => Object.keys(record.data as object).length > 0;
 
+/** Whether a row gives way to a pulled version with this stamp. */
+const yieldsTo = (stamp: string): string =>
+  `(pending = 0 OR (pending = ${UNCONFIRMED} AND updated_at <= ${stamp}))`;
+
 const putKind = async <K extends Kind>(
   tx: Transaction,
   {name, columns}: SyncedTable<K>,
   records: readonly WireRecord[],
 ): Promise<boolean> => {
   const readers = Object.values(columns);
-  const names = ['updated_at', 'deleted', ...Object.keys(columns)];
+  const names = ['pending', 'updated_at', 'deleted', ...Object.keys(columns)];
   const pulled = names.map(column => `excluded.${column}`).join();
   const written = await tx.all(
-    `INSERT INTO ${name} (pending, id, ${names.join()})
-     SELECT 0, value ->> 0, ${names.map((_, index) => `value ->> ${index + 1}`).join()}
+    `INSERT INTO ${name} (id, ${names.join()})
+     SELECT value ->> 0, ${names.map((_, index) => `value ->> ${index + 1}`).join()}
      FROM json_each(?) WHERE true
      ON CONFLICT (id) DO UPDATE SET (${names.join()}) = (${pulled})
-       WHERE pending = 0 AND (${names.join()}) <> (${pulled})
+       WHERE ${yieldsTo('excluded.updated_at')} AND (${names.join()}) <> (${pulled})
      RETURNING 1`,
     [
       JSON.stringify(
@@ -92,6 +96,7 @@ const putKind = async <K extends Kind>(
           .filter(hasData)
           .map(({id, updatedAt, deleted, data}) => [
             id,
+            0,
             Date.parse(updatedAt),
             Number(deleted),
             ...readers.map(read => read(data as DataOf<K>)),
@@ -102,8 +107,9 @@ const putKind = async <K extends Kind>(
   let changed = written.length > 0;
   for (const {id, updatedAt} of records.filter(record => !hasData(record))) {
     const deleted = await tx.first(
-      `UPDATE ${name} SET deleted = 1, updated_at = ? WHERE id = ? AND pending = 0 RETURNING 1`,
-      [Date.parse(updatedAt), id],
+      `UPDATE ${name} SET deleted = 1, pending = 0, updated_at = ?
+       WHERE id = ? AND ${yieldsTo('?')} RETURNING 1`,
+      [Date.parse(updatedAt), id, Date.parse(updatedAt)],
     );
     changed ||= deleted !== null;
   }

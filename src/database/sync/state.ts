@@ -1,5 +1,5 @@
 import type {Sql, Transaction} from '../connection';
-import {SYNCED_TABLE_NAMES} from './tables';
+import {SYNCED_TABLE_NAMES, UNCONFIRMED} from './tables';
 
 export interface SyncState {
   /** The account that this device's records belong to, or null if they never left it. */
@@ -8,6 +8,8 @@ export interface SyncState {
   /** When a sync last finished, by this device's clock. */
   syncedAt: number | null;
   pendingCount: number;
+  /** 1 from `startRecheck` until `endRecheck`. */
+  rechecking: number;
 }
 
 export interface LocalTally {
@@ -24,7 +26,7 @@ const PENDING_COUNT = SYNCED_TABLE_NAMES.map(
 export const readSyncState = async (sql: Sql): Promise<SyncState> =>
   (await sql.first<SyncState>(
     `SELECT owner_id AS ownerId, last_pulled_at AS lastPulledAt, synced_at AS syncedAt,
-            ${PENDING_COUNT} AS pendingCount
+            rechecking, ${PENDING_COUNT} AS pendingCount
      FROM sync_state`,
   ))!;
 
@@ -42,6 +44,22 @@ export const saveCursor = (tx: Transaction, lastPulledAt: string, isLast: boolea
     isLast ? tx.now : null,
   ]);
 
+/** The server may have lost records. No row counts as synced until a pull from the start shows it. */
+export const startRecheck = async (tx: Transaction): Promise<void> => {
+  for (const table of SYNCED_TABLE_NAMES) {
+    await tx.run(`UPDATE ${table} SET pending = ${UNCONFIRMED} WHERE pending = 0`);
+  }
+  await tx.run('UPDATE sync_state SET rechecking = 1, last_pulled_at = NULL');
+};
+
+/** Queues the rows that the server turned out to lack, or to hold in an older version. */
+export const endRecheck = async (tx: Transaction): Promise<void> => {
+  for (const table of SYNCED_TABLE_NAMES) {
+    await tx.run(`UPDATE ${table} SET pending = 1 WHERE pending = ${UNCONFIRMED}`);
+  }
+  await tx.run('UPDATE sync_state SET rechecking = 0');
+};
+
 /**
  * Gives the device to another account, or to none. Records that are kept are all queued for it.
  * Deletions are not: they were made in the previous account, and must not reach this one.
@@ -51,6 +69,7 @@ export const changeOwner = async (
   ownerId: string | null,
   records: 'merge' | 'discard',
 ): Promise<void> => {
+  await endRecheck(tx);
   for (const table of SYNCED_TABLE_NAMES) {
     await tx.run(`DELETE FROM ${table} ${records === 'merge' ? 'WHERE deleted' : ''}`);
     await tx.run(`UPDATE ${table} SET pending = 1 WHERE pending = 0`);

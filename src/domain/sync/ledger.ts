@@ -14,6 +14,8 @@ export interface Held<K extends Kind = Kind> extends Version<K> {
   orphaned: boolean;
   /** Stamps too far ahead to keep, remembered so that a repeat of one is known as a repeat. */
   wildStamps: number[];
+  /** Copies of an entry that were also removed under another id, and so do not come back with it. */
+  forfeited: number;
 }
 
 /** `position` rises with each write to an account. Devices know it as `lastPulledAt`. */
@@ -65,6 +67,7 @@ const heldFrom = <K extends Kind>(version: Version<K>): Held<K> => ({
   mergedInto: null,
   orphaned: false,
   wildStamps: [],
+  forfeited: 0,
 });
 
 export const asPulled = (record: Held): WireRecord => ({

@@ -9,7 +9,7 @@ import {
   type RecordSource,
   type Write,
 } from './ledger';
-import {editMergedEntry, joinEqualEntries} from './mergeEntries';
+import {dropForfeited, editMergedEntry, joinEqualEntries} from './mergeEntries';
 import {editMergedTag, joinEqualTags, withCurrentTags} from './mergeTags';
 import {KINDS, readPushed, type Kind, type Rejection, type Version} from './wire';
 
@@ -46,6 +46,11 @@ const compareVersions = (a: Version, b: Version): number => {
   return Number(first > second) - Number(first < second);
 };
 
+const isShownAs = (held: Held, {updatedAt, deleted, data}: Version): boolean =>
+  held.shownAt === updatedAt &&
+  isShown(held) !== deleted &&
+  JSON.stringify(held.data) === JSON.stringify(data);
+
 const takeNewer = async (
   ledger: Ledger,
   held: Held,
@@ -79,10 +84,9 @@ const takeVersion = async (
         ? await withCurrentTags(ledger, sent.data)
         : sent.data,
   };
-  const order = held ? compareVersions(version, held) : 0;
-  if (held && order > 0) {
+  if (held && compareVersions(version, held) > 0) {
     await takeNewer(ledger, held, version, newId);
-  } else if (held && (order < 0 || held.shownAt !== held.updatedAt || held.mergedInto !== null)) {
+  } else if (held && !isShownAs(held, sent)) {
     // The device passes over what it pulls for a pending record, so it may have missed the winner.
     ledger.resend(held);
   }
@@ -92,8 +96,8 @@ const takeVersion = async (
   }
 };
 
-const changedOf = (ledger: Ledger, kind: Kind): Held[] =>
-  [...ledger.changed].filter(record => record.kind === kind);
+const changedOf = <K extends Kind>(ledger: Ledger, kind: K): Held<K>[] =>
+  [...ledger.changed].filter(record => record.kind === kind) as Held<K>[];
 
 /** For each changed record of a kind, all those that share its key. */
 const equalSets = async <K extends Kind>(ledger: Ledger, kind: K): Promise<Held<K>[][]> => {
@@ -161,6 +165,9 @@ export const mergePush = async (
   // Only now, or two tags that exchange names in one push would be joined on the way.
   for (const equal of await equalSets(ledger, 'tag')) {
     await joinEqualTags(ledger, equal);
+  }
+  for (const entry of changedOf(ledger, 'collectionEntry')) {
+    dropForfeited(ledger, entry, context.newId);
   }
   for (const equal of await equalSets(ledger, 'collectionEntry')) {
     joinEqualEntries(ledger, equal, context.newId);

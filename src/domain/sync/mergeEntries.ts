@@ -4,7 +4,7 @@
 // that version is exactly what the user did.
 import {ENTRY_COPY_LIMIT, type TagGroup} from '../records';
 import {copiesIn, mergeGroups} from '../tagGroups';
-import {keyOf, type Held, type Ledger} from './ledger';
+import {isShown, keyOf, type Held, type Ledger} from './ledger';
 import {entryHolding, type Version} from './wire';
 
 type Entry = Held<'collectionEntry'>;
@@ -40,6 +40,8 @@ export const exchangeCopies = (
   return pool.filter(group => group.copies > 0);
 };
 
+const anyCopies = (copies: number): TagGroup[] => [{tagIds: [], copies}];
+
 /** Replaces these entries with a new one that holds `groups`, or is deleted if there are none. */
 const succeed = (
   ledger: Ledger,
@@ -55,8 +57,30 @@ const succeed = (
     deleted: groups.length === 0,
     data: groups.length === 0 ? like : entryHolding(like, groups),
   });
+  heir.forfeited = heir.deleted ? like.quantity : 0;
   entries.forEach(entry => ledger.amend(entry, {mergedInto: id}));
   return heir;
+};
+
+/** Copies that `entry` gave up were gone already, so a second Undo must not bring them back too. */
+const forfeit = (ledger: Ledger, entry: Entry, heir: Entry, copies: number): void => {
+  const inHeir = heir.deleted ? Math.max(0, heir.data!.quantity - heir.forfeited) : 0;
+  const fromHeir = Math.min(copies, inHeir);
+  entry.forfeited += copies - fromHeir;
+  if (fromHeir > 0) {
+    heir.forfeited += fromHeir;
+    ledger.resend(heir);
+  }
+};
+
+/** Takes its forfeited copies from an entry that has come back, or has left a sum. */
+export const dropForfeited = (ledger: Ledger, entry: Entry, newId: () => string): void => {
+  if (entry.forfeited > 0 && isShown(entry)) {
+    const {groups, quantity} = entry.data!;
+    const dropped = Math.min(entry.forfeited, quantity);
+    entry.forfeited -= dropped;
+    succeed(ledger, [entry], exchangeCopies(groups, anyCopies(dropped), []), newId());
+  }
 };
 
 /** Takes a newer version of an entry that has been merged, and carries its change to the sum. */
@@ -69,18 +93,22 @@ export const editMergedEntry = async (
   const before = entry.data!.groups;
   const heir = await ledger.heirOf(entry);
   const current = heir.deleted ? [] : heir.data!.groups;
-  const edited =
-    !version.deleted && keyOf(version) === keyOf(entry)
-      ? exchangeCopies(current, before, version.data!.groups)
-      : null;
+  const after = !version.deleted && keyOf(version) === keyOf(entry) ? version.data!.groups : [];
+  const growth = copiesIn(after) - copiesIn(before);
+  const dropped = Math.min(entry.forfeited, Math.max(0, growth));
+  const edited = exchangeCopies(current, [...before, ...anyCopies(dropped)], after);
   // A deletion, another condition, or more than fits: the entry takes its copies and leaves the sum.
-  const stays = edited !== null && copiesIn(edited) <= ENTRY_COPY_LIMIT;
+  const stays = after.length > 0 && copiesIn(edited) <= ENTRY_COPY_LIMIT;
   const groups = stays ? edited : exchangeCopies(current, before, []);
 
   ledger.replace(entry, version);
-  if (!stays) {
+  if (stays) {
+    entry.forfeited -= dropped;
+  } else {
     entry.mergedInto = null;
   }
+  const due = copiesIn(current) + (stays ? growth - dropped : -copiesIn(before));
+  forfeit(ledger, entry, heir, copiesIn(groups) - due);
   if (JSON.stringify(groups) === JSON.stringify(current)) {
     return;
   }

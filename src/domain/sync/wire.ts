@@ -29,7 +29,10 @@ const RECORD_SIZE_LIMIT = 32_000;
 
 export const idSchema = z
   .string()
-  .regex(/^[\w.:|/@#+=~-]{1,200}$/, 'An id is 1 to 200 letters, digits or simple punctuation.');
+  .regex(
+    /^[!#-[\]-~]{1,200}$/,
+    'An id is 1 to 200 ASCII characters, without spaces, double quotes or backslashes.',
+  );
 
 const copiesSchema = (limit: number): z.ZodInt => {
   const message = `A quantity is a whole number from 1 to ${limit}.`;
@@ -95,7 +98,10 @@ const DATA_SCHEMAS = {
 
 export type DataOf<K extends Kind> = z.output<(typeof DATA_SCHEMAS)[K]>;
 
-const stampSchema = z.iso.datetime({offset: true});
+const stampSchema = z.iso.datetime({
+  offset: true,
+  error: 'A time has seconds and a zone, as in 2026-03-01T10:00:00Z or 2026-03-01T12:00:00+02:00.',
+});
 
 const envelopeSchema = z.object({
   kind: z.enum(KINDS),
@@ -126,6 +132,14 @@ export const pullQuerySchema = z.object({
     .optional()
     .transform(since => (since ? Date.parse(since) : 0)),
 });
+
+/**
+ * On a push or a pull, the `lastPulledAt` that the device has reached. If this session was never
+ * given it, the answer is `CURSOR_UNKNOWN`: the server may have been restored from a backup.
+ */
+export const CURSOR_HEADER = 'sync-cursor';
+export const CURSOR_UNKNOWN = 409;
+export const cursorHeadersSchema = z.object({[CURSOR_HEADER]: stampSchema.optional()});
 
 export const pushReplySchema = z.object({
   rejected: z.array(z.object({id: z.string(), reason: z.string()})),

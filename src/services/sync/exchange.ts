@@ -1,9 +1,15 @@
-import type {Database, Sql} from '../../database/connection';
+import type {Database, Sql, Transaction} from '../../database/connection';
 import {acknowledge, putPulled, QUEUE_START, readBatch} from '../../database/sync/records';
-import {readSyncState, saveCursor, type SyncState} from '../../database/sync/state';
+import {
+  endRecheck,
+  readSyncState,
+  saveCursor,
+  startRecheck,
+  type SyncState,
+} from '../../database/sync/state';
 import type {Grant} from '../../domain/accounts';
 import type {Rejection} from '../../domain/sync/wire';
-import type {SyncTransport} from './transport';
+import {isCursorUnknown, type SyncTransport} from './transport';
 
 /** The user signed out, or into another account, while a sync was under way. */
 export class SessionEnded extends Error {}
@@ -31,44 +37,65 @@ export const exchange = async (
     return state;
   };
 
-  const rejections: Rejection[] = [];
-  let place = QUEUE_START;
-  for (;;) {
-    const {records, next} = await db.read(async sql => {
-      await confirmOwner(sql);
-      return readBatch(sql, place);
-    });
-    if (records.length === 0) {
-      break;
-    }
-    const {rejected} = await transport.push(token, records);
-    const refused = new Set(rejected.map(({id}) => id));
-    await db.transaction(async tx => {
+  const asOwner = <Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> =>
+    db.transaction(async tx => {
       await confirmOwner(tx);
-      await acknowledge(
-        tx,
-        records.filter(({id}) => !refused.has(id)),
-      );
+      return work(tx);
     });
-    rejections.push(...rejected);
-    place = next;
-  }
 
-  let since = (await db.read(confirmOwner)).lastPulledAt;
-  for (;;) {
-    const {records, lastPulledAt, more} = await transport.pull(token, since);
-    const changed = await db.transaction(async tx => {
-      await confirmOwner(tx);
-      await saveCursor(tx, lastPulledAt, !more);
-      return putPulled(tx, records);
-    });
-    if (changed) {
-      // Screens read again after a write. Most pulls only echo the push, and should cost them nothing.
-      await db.write(async () => undefined);
+  const pushAll = async (): Promise<Rejection[]> => {
+    const rejections: Rejection[] = [];
+    for (let place = QUEUE_START; ;) {
+      const {lastPulledAt, records, next} = await db.read(async sql => ({
+        ...(await confirmOwner(sql)),
+        ...(await readBatch(sql, place)),
+      }));
+      if (records.length === 0) {
+        return rejections;
+      }
+      const {rejected} = await transport.push(token, lastPulledAt, records);
+      const refused = new Set(rejected.map(({id}) => id));
+      const accepted = records.filter(({id}) => !refused.has(id));
+      await asOwner(tx => acknowledge(tx, accepted));
+      rejections.push(...rejected);
+      place = next;
     }
-    if (!more) {
-      return rejections;
+  };
+
+  const pullAll = async (): Promise<void> => {
+    for (let since = (await db.read(confirmOwner)).lastPulledAt; ;) {
+      const {records, lastPulledAt, more} = await transport.pull(token, since);
+      const changed = await asOwner(async tx => {
+        await saveCursor(tx, lastPulledAt, !more);
+        return putPulled(tx, records);
+      });
+      if (changed) {
+        // Screens read again after a write. Most pulls only echo the push, and should cost them nothing.
+        await db.write(async () => undefined);
+      }
+      if (!more) {
+        return;
+      }
+      since = lastPulledAt;
     }
-    since = lastPulledAt;
-  }
+  };
+
+  const run = async (): Promise<Rejection[]> => {
+    // Before the push, or a queued sum would be added to the very entries that it replaced.
+    if ((await db.read(confirmOwner)).rechecking) {
+      await pullAll();
+      await asOwner(endRecheck);
+    }
+    const rejections = await pushAll();
+    await pullAll();
+    return rejections;
+  };
+
+  return run().catch(async (error: unknown) => {
+    if (!isCursorUnknown(error)) {
+      throw error;
+    }
+    await asOwner(startRecheck);
+    return run();
+  });
 };

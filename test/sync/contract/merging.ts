@@ -69,6 +69,43 @@ export const mergingContract = (client: () => AxiosInstance) => {
       expect(await quantities()).toEqual([6]);
     });
 
+    describe.each([
+      ['a part and then the sum', () => [first, sum]],
+      ['the sum and then a part', () => [sum, first]],
+    ])('and they change %s', (_, inOrder) => {
+      const change = (time: number, data: Sent['data'] = {}) =>
+        inOrder().map(entry => edited(entry, time, data));
+      const deleteBoth = () => pushTwice(...inOrder().map(entry => deletion(entry, 1)));
+
+      it('gives the copies back once when both undo a deletion', async () => {
+        await deleteBoth();
+        expect(await quantities()).toEqual([]);
+        await pushTwice(...change(2).reverse());
+        expect(await quantities()).toEqual([5]);
+      });
+
+      it("leaves the part deleted when only the sum's deletion is undone", async () => {
+        await deleteBoth();
+        await pushTwice(edited(sum, 2));
+        expect(await quantities()).toEqual([3]);
+        await pushTwice(deletion(sum, 3), edited(first, 3), edited(sum, 4));
+        expect(await quantities()).toEqual([5]);
+      });
+
+      it('gives the copies back once when both lower the count and raise it again', async () => {
+        await pushTwice(...change(1, {quantity: 1, groups: undefined}), deletion(second, 1));
+        await pushTwice(...change(2), edited(second, 2));
+        expect(await quantities()).toEqual([5]);
+      });
+
+      it('counts the copies once when both change the condition', async () => {
+        await pushTwice(...change(1, {condition: 'LP'}));
+        expect((await entries()).map(({data}) => data)).toMatchObject([
+          {quantity: 5, condition: 'LP'},
+        ]);
+      });
+    });
+
     it('moves a part out when its condition changes', async () => {
       await pushTwice(edited(second, 1, {condition: 'HP'}));
       const held = (await entries()).map(({data}) => `${data.quantity} ${data.condition}`);

@@ -147,6 +147,28 @@ export const recordContract = (client: () => AxiosInstance) => {
     expect((await user.call('get', '/sync/pull', undefined, {since: 'soon'})).status).toBe(400);
   });
 
+  it('takes a cursor header only from the session that was given the cursor', async () => {
+    await user.push(deck);
+    const {lastPulledAt} = await user.pull();
+    const statusesFor = async ({token}: User) => {
+      const options = {
+        headers: {Authorization: `Bearer ${token}`, 'sync-cursor': lastPulledAt},
+        validateStatus: () => true,
+      };
+      const pushed = await client().post('/sync/push', {records: [line]}, options);
+      return [pushed.status, (await client().get('/sync/pull', options)).status];
+    };
+    expect(await statusesFor(await signIn(client(), user.email))).toEqual([409, 409]);
+    expect(await user.live('deckCard')).toEqual([]);
+    expect(await statusesFor(user)).toEqual([200, 200]);
+  });
+
+  it("takes a line's id however it was derived, and a stamp with an offset", async () => {
+    const id = `[${deck.id},bolt;main]`;
+    await user.push({...line, id, updatedAt: '2024-01-01T02:00:00.000000+02:00'});
+    expect(await user.live('deckCard')).toEqual([{...line, id}]);
+  });
+
   it('pages a full account, refuses new records, and still takes edits', async () => {
     const lists = wishlists(RECORD_LIMIT + 1);
     expect(await user.push(...lists)).toEqual([

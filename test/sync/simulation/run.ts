@@ -54,20 +54,24 @@ export const simulate = async (seed: number) => {
     new Promise<Reply>((resolve, reject) => {
       const lose = () => reject(new Error('Lost'));
       const arrive = async () => {
-        const reply = await call();
+        const reply = call();
+        await reply.catch(() => undefined);
         packets.push({arrive: async () => (isListening() ? resolve(reply) : lose()), lose});
       };
       packets.push({arrive, lose});
       if (chance.below(5) === 0) {
         // A second copy, which may turn up much later.
-        packets.push({arrive: call, lose: () => undefined});
+        packets.push({arrive: () => call().catch(() => undefined), lose: () => undefined});
       }
     });
 
   const openDevice = async (index: number) => {
     const skew = chance.pick([0, 0, DAY_MS, -DAY_MS])!;
     const db = await wipedDatabase(index, user.userId, () => clock.now() + skew);
-    const boot = () => {
+    let session = await signIn(client, user.email);
+    const boot = async () => {
+      // A new session makes the device check every row against the server's.
+      const grant = (session = chance.below(2) ? session : await signIn(client, user.email));
       let isRunning = true;
       const transport: SyncTransport = {
         push: (...args) =>
@@ -88,14 +92,14 @@ export const simulate = async (seed: number) => {
           return reply;
         },
       };
-      const engine = startSyncEngine({db, transport, clock, session: () => user, onStatus() {}});
+      const engine = startSyncEngine({db, transport, clock, session: () => grant, onStatus() {}});
       const kill = () => {
         isRunning = false;
         engine.stop();
       };
       return {syncNow: engine.syncNow, kill};
     };
-    return {db, boot, app: boot(), editor: {chance, undoable: null} as Editor};
+    return {db, boot, app: await boot(), editor: {chance, undoable: null} as Editor};
   };
   const devices = [await openDevice(0), await openDevice(1), await openDevice(2)];
 
@@ -119,7 +123,7 @@ export const simulate = async (seed: number) => {
       void device.app.syncNow();
     } else if (roll < 42) {
       device.app.kill();
-      device.app = device.boot();
+      device.app = await device.boot();
     } else if (roll < 47) {
       takePacket()?.lose();
     } else {
