@@ -93,7 +93,7 @@ describe('card data', () => {
   });
 
   test('prices come dated, once per known id', async () => {
-    expect((await get(`/prices?ids=${[3, 1, 1, 4].map(idOf)},'`)).json()).toEqual([
+    expect((await get(`/prices?ids=${[3, 1, 1, 4].map(idOf).join(',%20')},'`)).json()).toEqual([
       {id: idOf(3), priceUsd: null, priceUsdFoil: null, asOf: '2026-03-01'},
       {id: idOf(1), priceUsd: 0.29, priceUsdFoil: 3.5, asOf: '2026-03-01'},
     ]);

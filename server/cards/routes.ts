@@ -36,9 +36,14 @@ const isUnchanged = (reply: FastifyReply, tag: string): boolean => {
 
 const priceQuery = z.object({
   ids: z
-    .string()
+    .string('Give the printing ids once, separated by commas.')
     .describe(`Printing ids separated by commas, at most ${PRICE_BATCH_LIMIT}`)
-    .transform(ids => ids.toLowerCase().split(',').filter(Boolean))
+    .transform(ids =>
+      ids
+        .toLowerCase()
+        .split(/[\s,]+/)
+        .filter(Boolean),
+    )
     .refine(
       ids => ids.length <= PRICE_BATCH_LIMIT,
       `Ask for at most ${PRICE_BATCH_LIMIT} prices at a time.`,

@@ -1,7 +1,7 @@
 import zlib from 'node:zlib';
 import fc from 'fast-check';
 import {createWorkshop, jsonLines} from '../../test/support/building';
-import {readRecords} from './records';
+import {naming, readRecords} from './records';
 
 const shop = createWorkshop();
 afterAll(shop.remove);
@@ -57,3 +57,12 @@ test('a broken line is named by its number', () =>
 
 test('a file with no end to its first record is refused before it is all in memory', () =>
   expect(read('x'.repeat(5_000_000))).rejects.toThrow('over 4 MB'));
+
+test.each(['latin1', 'utf16le'] as const)('a file saved as %s is refused, not misread', encoding =>
+  expect(naming('cards', () => read(Buffer.from('{"name":"Séance"}\n', encoding)))).rejects.toThrow(
+    'not UTF-8 text',
+  ),
+);
+
+test('a file that ends in the middle of a character is cut short', () =>
+  expect(read(Buffer.from('{"a":1}\n{"a":"—').subarray(0, -1))).rejects.toThrow('cut short'));

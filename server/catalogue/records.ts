@@ -23,6 +23,8 @@ export const naming = async <T>(file: string, read: () => T | Promise<T>): Promi
     const causes: Record<string, string> = {
       ENOENT: 'there is no such file',
       EISDIR: 'it is a folder',
+      ERR_ENCODING_INVALID_ENCODED_DATA:
+        'it is not UTF-8 text; download it again, or save it as UTF-8',
       Z_BUF_ERROR: CUT_SHORT,
       Z_DATA_ERROR: 'it is damaged; download it again',
     };
@@ -54,14 +56,13 @@ async function* textOf(file: string, onProgress?: Progress): AsyncGenerator<stri
   const bytes: Readable = packed
     ? pipeline(source, zlib.createGunzip({chunkSize: 256 * 1024}), () => {})
     : source;
-  const decoder = new TextDecoder();
+  const decoder = new TextDecoder('utf-8', {fatal: true});
   for await (const chunk of bytes as AsyncIterable<Buffer>) {
     for (let at = 0; at < chunk.length; at += PIECE_BYTES) {
       yield decoder.decode(chunk.subarray(at, at + PIECE_BYTES), {stream: true});
     }
     onProgress?.(source.bytesRead / size);
   }
-  yield decoder.decode();
 }
 
 export const wholeTextOf = async (file: string): Promise<string> => {
@@ -71,9 +72,6 @@ export const wholeTextOf = async (file: string): Promise<string> => {
     if (whole.length > 16 * RECORD_LIMIT) {
       throw new Error('it is over 64 MB, so it is the wrong file');
     }
-  }
-  if (whole.includes('\uFFFD')) {
-    throw new Error('it is not UTF-8 text; download it again, or save it as UTF-8');
   }
   return whole;
 };
