@@ -1,7 +1,7 @@
 import type {CardSummary} from '../../domain/card';
 import {NO_VALUE} from '../../domain/search/indexLayout';
 import type {KeySet} from '../../domain/search/keySet';
-import {unless, withTerm} from '../../domain/search/match';
+import {NO_EXTRAS} from '../../domain/search/match';
 import {LAST_RANK, type Page, pageByRank, pageOfTiers} from '../../domain/search/ordering';
 import type {SearchQuery} from '../../domain/search/query';
 import {JOIN_QUOTE, summaryColumns} from '../catalogue/fragments';
@@ -36,7 +36,7 @@ const search = async (sql: Sql, query: SearchQuery): Promise<Results> => {
   const index = await openIndex(sql);
   const {text, filters} = await readQuery(sql, query);
   const {match, showable} = await narrowPrintings(index, filters);
-  const visible = query.extras ? [] : [unless(true, withTerm('extra', 1))];
+  const visible = query.extras ? [] : [NO_EXTRAS];
   const {newestPrinting} = index.columns;
   return {
     ...(await matchCards(index, text, filters, [match, ...visible])),

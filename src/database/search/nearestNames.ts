@@ -1,8 +1,7 @@
 import {distance} from 'fastest-levenshtein';
 import {FACE_SEPARATOR} from '../../domain/card';
 import {nameKey} from '../../domain/folding';
-import {KeySet} from '../../domain/search/keySet';
-import {withTerm} from '../../domain/search/match';
+import {NO_EXTRAS} from '../../domain/search/match';
 import {pageByRank} from '../../domain/search/ordering';
 import {parseTerms} from '../../domain/search/terms';
 import {INSIDE_NAME_LENGTH} from '../../domain/search/words';
@@ -31,12 +30,11 @@ const piecesOf = (word: string): string[] => [
 
 const likeliestCards = async (index: SearchIndex, key: string): Promise<number[]> => {
   const pieces = [...new Set(key.split(' ').flatMap(piecesOf))];
-  const [extras, ...sets] = await evaluate(index.sql, index.lastCard, [
-    withTerm('extra', 1),
+  const [cards, ...sets] = await evaluate(index.sql, index.lastCard, [
+    NO_EXTRAS,
     ...pieces.map(wordInName),
   ]);
   const shared = new Int32Array(index.lastCard + 1);
-  const cards = KeySet.full(index.lastCard).drop(extras);
   sets.forEach(set => set.tally(shared));
   const candidates = cards.keepBetween(shared, pieces.length * LEAST_SHARE, Infinity).keys();
   const {nameLength} = index.columns;

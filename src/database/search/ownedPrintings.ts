@@ -42,7 +42,7 @@ const matchPrintings = async (
     matches.push(
       isPrice(filter)
         ? unless(filter.exclude, {
-            keys: await pricedAs(index, KeySet.full(index.lastPrinting), filter),
+            keys: await pricedAs(index, KeySet.full(index.lastPrinting), [filter]),
           })
         : printingMatch(filter as SetFilter),
     );
@@ -51,13 +51,14 @@ const matchPrintings = async (
 };
 
 /**
- * A query as a condition on printing `p` and its card `c`. Extras are included, and set, artist,
+ * A query as a condition on the `keys` of a printing and its card. Extras are included, and set, artist,
  * rarity and price are that printing's own. It holds for this catalogue only, so use it within the
  * same `read` or `write`. A query that asks for nothing also keeps rows whose card is unknown.
  */
 export const ownedPrintingCondition = async (
   sql: Sql,
   query: SearchQuery,
+  keys: {card: string; printing: string} = {card: 'c.card_key', printing: 'p.printing_key'},
 ): Promise<SqlCondition> => {
   const {text, filters} = await readQuery(sql, query);
   if (text === '' && filters.length === 0) {
@@ -69,11 +70,9 @@ export const ownedPrintingCondition = async (
     text,
     filters.filter(filter => !isOnPrinting(filter)),
   );
-  const parts = [isAmong('c.card_key', cards)];
+  const parts = [isAmong(keys.card, cards)];
   if (filters.some(isOnPrinting)) {
-    parts.push(
-      isAmong('p.printing_key', await matchPrintings(index, filters.filter(isOnPrinting))),
-    );
+    parts.push(isAmong(keys.printing, await matchPrintings(index, filters.filter(isOnPrinting))));
   }
   return {
     where: `(${parts.map(part => part.where).join(' AND ')})`,

@@ -26,18 +26,19 @@ const chosenIn = (filters: readonly TermFilter[], field: PrintingField): Match |
   return terms.length > 0 ? {any: terms.map(term => withTerm(PRINTING_FIELDS[field], term))} : null;
 };
 
-/** Those of the printings whose price meets the filter, leaving its `exclude` to the caller. */
+/** Those of the printings whose price meets all of the filters, leaving `exclude` to the caller. */
 export const pricedAs = async (
   index: SearchIndex,
   printings: KeySet,
-  {op, value}: NumberFilter,
+  filters: readonly NumberFilter[],
 ): Promise<KeySet> => {
-  if (value === '*') {
-    return new KeySet(index.lastPrinting);
+  let [low, high] = [0, Infinity];
+  for (const {op, value} of filters) {
+    // 1.1 * 100 is not quite 110.
+    const [from, to] = value === '*' ? [0, -1] : boundsOf(op, Math.round(value * 1e6) / 1e4);
+    [low, high] = [Math.max(low, from), Math.min(high, to)];
   }
-  // 1.1 * 100 is not quite 110.
-  const [low, high] = boundsOf(op, Math.round(value * 1e6) / 1e4);
-  return printings.copy().keepBetween(await index.currentCents(), Math.max(low, 0), high);
+  return printings.copy().keepBetween(await index.currentCents(), low, high);
 };
 
 export interface Printings {
@@ -61,7 +62,8 @@ export const narrowPrintings = async (
     return {match: EVERYTHING, showable: null};
   }
 
-  const isNarrowed = narrowing.length > 0 || prices.some(filter => !filter.exclude);
+  const wantedPrices = prices.filter(({exclude}) => !exclude);
+  const isNarrowed = narrowing.length + wantedPrices.length > 0;
   const raritiesToSplit = isNarrowed && rarities.length > 0 ? RARITIES : [];
   const [left, ofChosenRarity, ...byRarity] = await evaluate(index.sql, index.lastPrinting, [
     {all: narrowing},
@@ -72,12 +74,12 @@ export const narrowPrintings = async (
     keys: printings.through(index.columns.cardOfPrinting, index.lastCard),
   });
 
-  for (const filter of prices.filter(({exclude}) => !exclude)) {
-    left.keep(await pricedAs(index, left, filter));
+  if (wantedPrices.length > 0) {
+    left.keep(await pricedAs(index, left, wantedPrices));
   }
   const unwanted: Match[] = [];
   for (const filter of prices.filter(({exclude}) => exclude)) {
-    unwanted.push(cardsOf(await pricedAs(index, left, filter)));
+    unwanted.push(cardsOf(await pricedAs(index, left, [filter])));
   }
   const cardsByRarity = new Map<string, Match>(
     raritiesToSplit.map((rarity, at) => [rarity, cardsOf(byRarity[at]!.keep(left))]),

@@ -24,3 +24,6 @@ export const withPrefix = (field: IndexField, prefix: string): Lookup => ({
 
 export const unless = (excluded: boolean | undefined, match: Match): Match =>
   excluded ? {none: [match]} : match;
+
+/** Leaves out tokens, emblems, art cards and inserts. */
+export const NO_EXTRAS: Match = {none: [withTerm('extra', 1)]};
