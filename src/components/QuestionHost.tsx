@@ -1,6 +1,7 @@
 import {useEffect, useState} from 'react';
 import {Keyboard, Platform, StyleSheet, View} from 'react-native';
 import {useQuestions} from '../stores/question';
+import {space} from '../theme';
 import AppText from './AppText';
 import Button from './Button';
 import Dialog from './Dialog';
@@ -26,6 +27,22 @@ const QuestionHost = () => {
     setAnswer(null);
     question.settle(answer?.value ?? null);
   };
+  const cancel = (
+    <Button
+      key="cancel"
+      label={question.cancelLabel ?? 'Cancel'}
+      kind="neutral"
+      onPress={handleCancel}
+    />
+  );
+  const choices = question.choices.map(({label, value, destructive}, index) => (
+    <Button
+      key={index}
+      label={label}
+      kind={destructive ? 'destructive' : 'solid'}
+      onPress={() => setAnswer({value})}
+    />
+  ));
   const dialog = (
     <Dialog
       inPlace={IN_PLACE}
@@ -34,17 +51,14 @@ const QuestionHost = () => {
       onCancel={handleCancel}
       onHidden={handleHidden}
       actions={
-        <>
-          <Button label={question.cancelLabel ?? 'Cancel'} kind="neutral" onPress={handleCancel} />
-          {question.choices.map(({label, value, destructive}) => (
-            <Button
-              key={label}
-              label={label}
-              kind={destructive ? 'destructive' : 'solid'}
-              onPress={() => setAnswer({value})}
-            />
-          ))}
-        </>
+        choices.length > 1 ? (
+          <View style={styles.stack}>
+            {choices}
+            {cancel}
+          </View>
+        ) : (
+          [cancel, ...choices]
+        )
       }>
       {!!question.message && <AppText>{question.message}</AppText>}
     </Dialog>
@@ -57,5 +71,7 @@ const QuestionHost = () => {
     dialog
   );
 };
+
+const styles = StyleSheet.create({stack: {flex: 1, gap: space.s}});
 
 export default QuestionHost;
