@@ -31,6 +31,10 @@ export const quantityProblem = (groups: readonly GroupDraft[]): string | null =>
     : null;
 };
 
+/** The chosen group, unless it has no copies: it would be dropped, and its new tags with it. */
+export const groupToTag = (groups: readonly GroupDraft[], chosen: number): number =>
+  [chosen, ...groups.keys()].find(at => copiesTyped(groups[at]!) > 0) ?? chosen;
+
 export const withGroupChanged = (
   groups: readonly GroupDraft[],
   at: number,

@@ -1,5 +1,5 @@
 import type {UseQueryResult} from '@tanstack/react-query';
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {addGroups} from '../database/collection/add';
 import {deleteShown, retagShown, type Retagging} from '../database/collection/bulk';
 import {deleteEntry, editEntry} from '../database/collection/edit';
@@ -38,6 +38,10 @@ const KEEP = {keepPrevious: true};
 
 const FIRST_PAGE = 50;
 
+/** Names a list, however much of it has been read. */
+export const listingOf = ({filter, sort}: Pick<CollectionPage, 'filter' | 'sort'>): string =>
+  JSON.stringify([filter, sort]);
+
 /**
  * The list is one read that grows as it is scrolled, not a chain of pages: after a write it is
  * sorted once, and no row can fall between two pages.
@@ -46,17 +50,19 @@ export const useCollectionPage = (
   filter: CollectionFilter,
   sort: CollectionSort,
 ): {query: UseQueryResult<CollectionPage>; loadMore: () => void} => {
-  const listing = JSON.stringify([filter, sort]);
+  const listing = listingOf({filter, sort});
   const [grown, setGrown] = useState({listing, limit: FIRST_PAGE});
   const limit = grown.listing === listing ? grown.limit : FIRST_PAGE;
   const query = useLiveRead(['user', 'collection', listing, limit], db =>
     db.read(sql => readCollectionPage(sql, filter, sort, limit)),
   );
-  const loadMore = (): void => {
-    if (query.data?.entries.length === limit) {
-      setGrown({listing, limit: limit * 2});
+  // Of the page on show, so that a keystroke does not redraw the list before its rows are read.
+  const page = query.data;
+  const loadMore = useCallback((): void => {
+    if (page && page.entries.length < page.totals.entries) {
+      setGrown({listing: listingOf(page), limit: page.entries.length * 2});
     }
-  };
+  }, [page]);
   return {query, loadMore};
 };
 

@@ -54,7 +54,7 @@ const BreakdownPanels = ({breakdown}: Props) => {
       </Panel>
       <Panel title="Mana curve" icon="chart-bar">
         <CurveChart counts={curve} />
-        <AppText variant="caption">Lands are left out.</AppText>
+        <AppText variant="caption">Lands are left out. Most tokens count at 0.</AppText>
       </Panel>
       <Panel title="Colours" icon="palette-outline">
         <BarList

@@ -1,4 +1,4 @@
-import {useCallback, useState} from 'react';
+import {memo, useCallback, useState} from 'react';
 import type {CollectionPage} from '../../database/collection/list';
 import {
   COLLECTION_SORTS,
@@ -9,7 +9,7 @@ import {
   type Selection,
   type ShownEntry,
 } from '../../domain/collection';
-import {collectionEdits} from '../../hooks/useCollection';
+import {collectionEdits, listingOf} from '../../hooks/useCollection';
 import {usePullToSync} from '../../hooks/usePullToSync';
 import {useTagsById} from '../../hooks/useTags';
 import {showEverything} from '../../stores/collectionView';
@@ -23,6 +23,9 @@ import EditEntrySheet from './EditEntrySheet';
 import EntryRow from './EntryRow';
 import NothingOwned from './NothingOwned';
 import ValueStrip from './ValueStrip';
+
+/** Each filter change redraws the rows within this many points of the screen. */
+const DRAW_DISTANCE = 200;
 
 interface Props {
   page: CollectionPage;
@@ -51,7 +54,7 @@ const EntryList = ({page, selection, onSelect, onEndReached}: Props) => {
   return (
     <>
       <CardStack
-        scrollKey={JSON.stringify([filter, sort])}
+        scrollKey={listingOf(page)}
         testID="entries"
         data={entries}
         extraData={selection}
@@ -67,6 +70,7 @@ const EntryList = ({page, selection, onSelect, onEndReached}: Props) => {
           />
         )}
         onEndReached={onEndReached}
+        drawDistance={DRAW_DISTANCE}
         onEndReachedThreshold={3}
         {...usePullToSync()}
         ListHeaderComponent={
@@ -104,4 +108,4 @@ const EntryList = ({page, selection, onSelect, onEndReached}: Props) => {
   );
 };
 
-export default EntryList;
+export default memo(EntryList);

@@ -6,6 +6,7 @@ import {
   copiesOfDraft,
   copiesTyped,
   groupDrafts,
+  groupToTag,
   quantityProblem,
   totalTyped,
   withCopySplitOff,
@@ -73,7 +74,8 @@ const EntrySheet = (props: Props) => {
     return {cardId, condition, foil, groups: groupDrafts(groups)};
   });
   const [draft, setDraft] = useState(first);
-  const [active, setActive] = useState(0);
+  const [chosenGroup, setActive] = useState(0);
+  const active = groupToTag(draft.groups, chosenGroup);
   const [failure, setFailure] = useState<string | null>(null);
   const isSaving = useRef(false);
   const typing = useTagTyping(first.groups.flatMap(group => group.tagIds));

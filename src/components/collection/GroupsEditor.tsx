@@ -70,6 +70,7 @@ const GroupsEditor = ({groups, tags, active, onActivate, onChange}: Props) => {
               role="radio"
               label={`Choose tags for group ${at + 1}: ${nameOf(group)}`}
               aria-checked={at === active}
+              disabled={at !== active && copiesTyped(group) === 0}
               onPress={() => onActivate(at)}
               style={[styles.line, styles.grow]}>
               <Icon

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {priceNote, sizeInWords, type Totals} from '../../domain/collection';
 import {dollars} from '../../domain/money';
-import {space} from '../../theme';
+import {space, TOUCH_TARGET} from '../../theme';
 import AppText from '../AppText';
 
 interface Props {
@@ -33,7 +33,7 @@ const ValueStrip = ({totals, isFiltered, children}: Props) => (
 
 const styles = StyleSheet.create({
   strip: {marginTop: -space.s, paddingBottom: space.m},
-  line: {flexDirection: 'row', alignItems: 'center'},
+  line: {flexDirection: 'row', alignItems: 'center', minHeight: TOUCH_TARGET},
   value: {
     flex: 1,
     flexDirection: 'row',
