@@ -50,5 +50,13 @@ export const deviceOn = async (client: AxiosInstance, grant: Grant) => {
   return {db, sync: () => exchange(parts, grant)};
 };
 
+/** Without `row_key`, which is a device's own. */
 export const everyRow = (db: Database) =>
-  Promise.all(SYNCED_TABLE_NAMES.map(table => db.all(`SELECT * FROM ${table} ORDER BY id`)));
+  Promise.all(
+    SYNCED_TABLE_NAMES.map(async table =>
+      (await db.all<object>(`SELECT * FROM ${table} ORDER BY id`)).map(row => ({
+        ...row,
+        row_key: undefined,
+      })),
+    ),
+  );

@@ -1,11 +1,13 @@
-import {tagKey} from '../../src/domain/records';
+import {tagKey, type TagGroup} from '../../src/domain/records';
 import type {Sent} from './apiClient';
 import {BULK_CARD, BULK_TAG, LOOSE_CARDS} from './simulation/edits';
 import {simulate, type Outcome} from './simulation/run';
 
 // Ids decide the order of rows, so a seed repeats only if they do.
 let mockLastId = 0;
-jest.mock('uuid', () => ({v4: () => `id${(Math.imul(++mockLastId, 0x9e3779b1) >>> 0).toString(36)}`}));
+jest.mock('uuid', () => ({
+  v4: () => `id${(Math.imul(++mockLastId, 0x9e3779b1) >>> 0).toString(36)}`,
+}));
 
 const FIRST_SEED = Number(process.env.FIRST_SEED ?? 0);
 const SEEDS = Number(process.env.SEEDS ?? 200);
@@ -45,6 +47,44 @@ const expectNewestKept = (outcome: Outcome) => {
     if (!final.deleted) {
       const newest = history.filter(version => version.updatedAt === updatedAt);
       expect(newest.map(version => version.data)).toContainEqual(final.data);
+    }
+  }
+};
+
+/** A tag ends as its newest version, unless it met another of its name: then as one of theirs. */
+const expectTagEditsKept = (outcome: Outcome) => {
+  const versions = outcome.written.filter(({kind}) => kind === 'tag');
+  const keyOf = ({data}: Sent) => tagKey(data.name as string);
+  for (const id of new Set(versions.map(version => version.id))) {
+    const history = historyOf(outcome, id);
+    const newest = history.at(-1)!;
+    const final = outcome.cloud.find(record => record.id === id)!;
+    const hasTwin = versions.some(
+      other => other.id !== id && history.some(own => keyOf(own) === keyOf(other)),
+    );
+    if (!hasTwin) {
+      expect([id, final.deleted]).toEqual([id, newest.deleted]);
+    }
+    if (!final.deleted) {
+      const newer = (hasTwin ? versions : history).filter(
+        ({updatedAt, deleted}) => !deleted && updatedAt >= newest.updatedAt,
+      );
+      expect(newer.map(version => version.data)).toContainEqual(final.data);
+    }
+  }
+};
+
+/** An entry that is still there holds its newest version, but for tags that have been joined. */
+const expectEntryEditsKept = (outcome: Outcome) => {
+  const contentsOf = ({deleted, data}: Sent) => {
+    const untagged = (data.groups as TagGroup[]).find(group => group.tagIds.length === 0);
+    return [deleted, data.condition, data.quantity, untagged?.copies];
+  };
+  for (const entry of live(outcome, 'collectionEntry')) {
+    const history = historyOf(outcome, entry.id);
+    if (history.length > 0) {
+      const newest = history.filter(({updatedAt}) => updatedAt === history.at(-1)!.updatedAt);
+      expect(newest.map(contentsOf)).toContainEqual(contentsOf(entry));
     }
   }
 };
@@ -91,7 +131,8 @@ const expectNoTwins = (outcome: Outcome) => {
   for (const entry of entries) {
     const {cardId, condition, tagIds} = entry.data;
     const twins = entries.filter(
-      other => other !== entry && other.data.cardId === cardId && other.data.condition === condition,
+      other =>
+        other !== entry && other.data.cardId === cardId && other.data.condition === condition,
     );
     expect(twins.filter(twin => copiesOf(twin) + copiesOf(entry) <= 999)).toEqual([]);
     if (cardId === BULK_CARD) {
@@ -114,6 +155,8 @@ it.each(batches)(
         const outcome = await simulate(seed);
         expectConvergence(outcome);
         expectNewestKept(outcome);
+        expectTagEditsKept(outcome);
+        expectEntryEditsKept(outcome);
         [BULK_CARD, ...LOOSE_CARDS].forEach(cardId => expectCopiesCountedOnce(outcome, cardId));
         expectNoTwins(outcome);
       } catch (error) {
