@@ -24,15 +24,16 @@ export const readCardsById = (sql: Sql, ids: readonly string[]): Promise<CardSum
 /** A folded name, set codes as ",dom,tdom," with the likeliest first, and a collector number. */
 export type NameQuestion = [nameKey: string, sets: string, collectorNumber: string];
 
-interface CandidateRow extends CardSummary {
-  place: number;
-  nameKind: number;
-  kind: Candidate['kind'];
-  isPlayable: number;
-  hasNumber: number;
-  printingsInSets: number;
-  printingCount: number;
-}
+type CandidateRow = [
+  place: number,
+  nameKind: number,
+  kind: Candidate['kind'],
+  isPlayable: number,
+  hasNumber: number,
+  printingsInSets: number,
+  printingCount: number,
+  card: CardSummary,
+];
 
 const NAMED_BY = Object.fromEntries(
   Object.entries(NAME_KINDS).map(([namedBy, kind]) => [kind, namedBy as Candidate['namedBy']]),
@@ -44,6 +45,7 @@ const SET_RANK = `instr(w.sets, ',' || p.set_code || ',')`;
 
 // With min(), SQLite takes a group's other columns from the row that holds the minimum: the printing
 // with the number, else the first in the likeliest set, which is its regular version.
+// The answer is one JSON text, which reaches JavaScript faster than its thousands of cells would.
 // The first instr() only spares a basic land's hundreds of other printings the exact test.
 const CANDIDATES = `
   WITH wanted AS MATERIALIZED (
@@ -59,11 +61,14 @@ const CANDIDATES = `
     LEFT JOIN cat.printings p ON ${PRINTINGS_OF_CARD}
       AND instr(w.sets, p.set_code) > 0 AND ${SET_RANK} > 0
     GROUP BY w.place, n.kind, n.card_key)
-  SELECT ${summaryColumns()}, closest.place, closest.kind AS nameKind,
-         CASE WHEN c.layout = 'art_series' THEN 'art'
-              WHEN c.is_extra OR s.set_type = 'token' THEN 'token' ELSE 'any' END AS kind,
-         c.legality GLOB '*[LRB]*' AS isPlayable, closest.has_number AS hasNumber,
-         closest.in_sets AS printingsInSets, c.printing_count AS printingCount
+  SELECT json_group_array(json_array(
+           closest.place, closest.kind,
+           CASE WHEN c.layout = 'art_series' THEN 'art'
+                WHEN c.is_extra OR s.set_type = 'token' THEN 'token' ELSE 'any' END,
+           c.legality GLOB '*[LRB]*', closest.has_number, closest.in_sets, c.printing_count,
+           json_object('id', p.id, 'oracleId', c.oracle_id, 'name', c.name, 'manaCost', c.mana_cost,
+             'typeLine', c.type_line, 'setCode', p.set_code, 'setName', s.name, 'setIcon', s.icon,
+             'collectorNumber', p.collector_number, 'rarity', p.rarity))) AS json
   FROM closest
   CROSS JOIN cat.printings p ON p.printing_key = closest.printing_key
   CROSS JOIN cat.cards c ON c.card_key = p.card_key
@@ -78,15 +83,18 @@ export const readCandidates = async (
   const asked = questions.map(question => JSON.stringify(question));
   const distinct = [...new Set(asked)];
   const answers = new Map(distinct.map(question => [question, [] as Candidate[]]));
-  for (const row of await sql.all<CandidateRow>(CANDIDATES, [`[${distinct.join()}]`])) {
-    answers.get(distinct[row.place]!)!.push({
-      card: row,
-      namedBy: NAMED_BY[row.nameKind]!,
-      kind: row.kind,
-      isPlayable: row.isPlayable === 1,
-      hasNumber: row.hasNumber === 1,
-      printingsInSets: row.printingsInSets,
-      printingCount: row.printingCount,
+  const [found] = await sql.all<{json: string}>(CANDIDATES, [`[${distinct.join()}]`]);
+  for (const row of JSON.parse(found!.json) as CandidateRow[]) {
+    const [place, nameKind, kind, isPlayable, hasNumber, printingsInSets, printingCount, card] =
+      row;
+    answers.get(distinct[place]!)!.push({
+      card,
+      namedBy: NAMED_BY[nameKind]!,
+      kind,
+      isPlayable: isPlayable === 1,
+      hasNumber: hasNumber === 1,
+      printingsInSets,
+      printingCount,
     });
   }
   return asked.map(question => answers.get(question)!);
