@@ -3,51 +3,63 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import type {CardSummary} from '../domain/card';
 import {makeStyles, raised, space} from '../theme';
-import CardFacts, {spokenCard} from './CardFacts';
+import AppText from './AppText';
+import {spokenCard} from './CardFacts';
 import Stepper from './Stepper';
 import Touchable from './Touchable';
 
 interface Props {
   line: CardSummary & {quantity: number};
   onStep: (step: 1 | -1) => void;
-  /** At the end of the set's line. */
-  trailing?: ReactNode;
-  /** Beside the stepper. */
-  children: ReactNode;
+  /** Under the name: a cost, a price or a badge. */
+  detail: ReactNode;
+  /** At the row's end. */
+  action: ReactNode;
 }
 
 /** A card in a deck or wishlist, with its quantity. */
-const ListLine = ({line, onStep, trailing, children}: Props) => {
+const ListLine = ({line, onStep, detail, action}: Props) => {
   const styles = useStyles();
   const navigation = useNavigation();
   return (
     <View style={styles.card}>
+      <Stepper label={line.name} value={line.quantity} onStep={onStep} />
       <Touchable
         label={spokenCard(line)}
         onPress={() => navigation.navigate('Card', {cardId: line.id, picked: true})}
         style={styles.facts}>
-        <CardFacts card={line} trailing={trailing} />
+        <AppText variant="heading" numberOfLines={2}>
+          {line.name}
+        </AppText>
+        <View style={styles.detail}>
+          {detail}
+          {line.setCode !== '' && (
+            <AppText variant="caption">
+              {`${line.setCode.toUpperCase()} #${line.collectorNumber}`}
+            </AppText>
+          )}
+        </View>
       </Touchable>
-      <View style={styles.controls}>
-        <Stepper label={line.name} value={line.quantity} onStep={onStep} />
-        <View style={styles.extras}>{children}</View>
-      </View>
+      {action}
     </View>
   );
 };
 
 const useStyles = makeStyles(colors => ({
-  card: raised(colors),
-  facts: {paddingHorizontal: space.m, paddingTop: space.m},
-  controls: {flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.s},
-  extras: {
+  card: {...raised(colors), flexDirection: 'row', alignItems: 'center', paddingRight: space.xs},
+  facts: {
     flex: 1,
+    justifyContent: 'center',
+    gap: 2,
+    paddingVertical: space.s,
+    paddingLeft: space.xs,
+  },
+  detail: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
     columnGap: space.s,
-    paddingRight: space.xs,
+    rowGap: 2,
   },
 }));
 

@@ -6,13 +6,14 @@ import {BOARDS, type Board} from '../../domain/records';
 import {countOf} from '../../domain/wording';
 import {deckEdits} from '../../hooks/useDecks';
 import {usePullToSync} from '../../hooks/usePullToSync';
-import {attempt} from '../../stores/toast';
+import {attempt, showToast} from '../../stores/toast';
 import Badge from '../Badge';
-import Button from '../Button';
 import CardStack from '../CardStack';
 import EmptyState from '../EmptyState';
+import IconButton from '../IconButton';
 import ListLine from '../ListLine';
 import SectionHeading from '../SectionHeading';
+import CostSymbols from '../symbols/CostSymbols';
 import {stepLine} from '../stepLine';
 import DeckSummary from './DeckSummary';
 import {BOARD_NAMES} from './deckWords';
@@ -37,17 +38,29 @@ const DeckContents = ({deck}: Props) => {
     return (
       <ListLine
         line={line}
-        trailing={badge && <Badge label={badge} kind="danger" />}
+        detail={
+          <>
+            <CostSymbols cost={line.manaCost} size={15} />
+            {badge && <Badge label={badge} kind="danger" />}
+          </>
+        }
         onStep={step =>
           stepLine(line, step, quantity => deckEdits.change(deck.id, {cardId, board, quantity}))
-        }>
-        <Button
-          kind="plain"
-          label={`To ${destination}`}
-          spokenLabel={`Move ${name} to ${destination}`}
-          onPress={() => attempt(() => deckEdits.switchBoard(deck.id, cardId, board))}
-        />
-      </ListLine>
+        }
+        action={
+          <IconButton
+            icon="swap-vertical"
+            tone="secondaryText"
+            label={`Move ${name} to ${destination}`}
+            onPress={() =>
+              attempt(async () => {
+                await deckEdits.switchBoard(deck.id, cardId, board);
+                showToast({message: `Moved ${name} to the ${destination}`});
+              })
+            }
+          />
+        }
+      />
     );
   };
 

@@ -35,17 +35,21 @@ const WishlistContents = ({list}: Props) => {
         line={line}
         onStep={step =>
           stepLine(line, step, quantity => wishlistEdits.change(list.id, {cardId, foil, quantity}))
-        }>
-        <Chip
-          label="Foil"
-          spokenLabel={`Foil ${line.name}`}
-          selected={foil}
-          onPress={() => attempt(() => wishlistEdits.switchFinish(list.id, cardId, foil))}
-        />
-        <AppText variant="heading" style={styles.price}>
-          {dollars(unitCents === null ? null : unitCents * line.quantity)}
-        </AppText>
-      </ListLine>
+        }
+        detail={
+          <AppText variant="label">
+            {dollars(unitCents === null ? null : unitCents * line.quantity)}
+          </AppText>
+        }
+        action={
+          <Chip
+            label="Foil"
+            spokenLabel={`Foil ${line.name}`}
+            selected={foil}
+            onPress={() => attempt(() => wishlistEdits.switchFinish(list.id, cardId, foil))}
+          />
+        }
+      />
     );
   };
 
@@ -84,7 +88,6 @@ const WishlistContents = ({list}: Props) => {
 
 const styles = StyleSheet.create({
   header: {marginBottom: space.m},
-  price: {minWidth: 64, textAlign: 'right'},
 });
 
 export default WishlistContents;

@@ -18,7 +18,7 @@ const ManaPoolScreen = () => {
         {([...COLORS, 'C'] as const).map(kind => (
           <View key={kind} style={styles.row}>
             <GameSymbol symbol={kind} size={40} />
-            <AppText variant="listTitle" style={styles.name}>
+            <AppText variant="heading" style={styles.name}>
               {COLOR_NAMES[kind]}
             </AppText>
             <Stepper
