@@ -47,6 +47,18 @@ test('acceptance 6: an unmatched line keeps Confirm disabled until it is skipped
   await expect(page.getByTestId(/^count of Lightning Bolt/)).toHaveText('4');
 });
 
+test('a double tap on Skip all does not confirm', async ({page}) => {
+  await openApp(page, '/app/import/collection');
+  await page.getByLabel('Card list').fill('4 Opt\n1 Nonsense Name');
+  await button(page, 'Preview').tap();
+  const skipAll = button(page, 'Skip all unmatched lines');
+  const place = await skipAll.boundingBox();
+  await skipAll.tap();
+  await expect(button(page, 'Confirm')).toBeEnabled();
+  await expect(skipAll).toBeDisabled();
+  expect((await button(page, 'Confirm').boundingBox())!.x).toBeGreaterThan(place!.x + place!.width);
+});
+
 test('a line is fixed by searching, and skipped lines can be put back', async ({page}) => {
   await previewText(page, 'deck', '2 Lightnin Blot (M11) 149\n1 Nope\n1 Nah\nMaybeboard\n3 Opt');
   await button(page, /^Fix 2 Lightnin Blot/).tap();

@@ -1,10 +1,9 @@
 import {useCallback, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {ImportPreview} from '../../database/transfer/preview';
-import {CASUAL} from '../../domain/deckChecks';
 import {corrected, type Correction} from '../../domain/lists/corrections';
-import {reviewLines, type ReviewedLine} from '../../domain/lists/review';
-import type {ImportTarget} from '../../domain/lists/rows';
+import {likelyFormat, reviewLines, type ReviewedLine} from '../../domain/lists/review';
+import {SKIP_REASONS, type ImportTarget} from '../../domain/lists/rows';
 import {deckNameSchema, problemWith} from '../../domain/records';
 import {countOf, listInWords} from '../../domain/wording';
 import {importCopies, importDeck, useHeldCopies} from '../../hooks/useImport';
@@ -39,7 +38,10 @@ const rowType = ({row, problem}: ReviewedLine): string =>
 
 const ImportReview = ({target, preview, onStartOver, onImported}: Props) => {
   const [lines, setLines] = useState(preview.lines);
-  const [deck, setDeck] = useState({name: preview.title ?? 'Imported deck', format: CASUAL});
+  const [deck, setDeck] = useState(() => ({
+    name: preview.title ?? 'Imported deck',
+    format: likelyFormat(preview.lines),
+  }));
   const [chosenGroup, setChosenGroup] = useState<LineGroup | null>(null);
   const [editing, setEditing] = useState<ReviewedLine | null>(null);
   const [isSaving, setIsSaving] = useState(false);
@@ -90,6 +92,9 @@ const ImportReview = ({target, preview, onStartOver, onImported}: Props) => {
     unmatched.length > 0
       ? `Fix or skip ${countOf(unmatched.length, 'line')} to continue.`
       : (nameProblem ?? (copies === 0 ? 'Every line is skipped.' : null));
+  // It stays once used, or Confirm would slide under the second tap of a double tap.
+  const hasSkipAll =
+    unmatched.length > 0 || skipped.some(({row}) => row.skipReason === SKIP_REASONS.byUser);
   const destination = target === 'deck' ? 'a new deck' : 'your collection';
 
   const header = (
@@ -128,11 +133,12 @@ const ImportReview = ({target, preview, onStartOver, onImported}: Props) => {
         <AppText variant="secondary" aria-live="polite" style={styles.status}>
           {obstacle ?? `${countOf(copies, 'card')} will go into ${destination}.`}
         </AppText>
-        {unmatched.length > 0 && (
+        {hasSkipAll && (
           <Button
             label="Skip all"
             spokenLabel="Skip all unmatched lines"
             kind="outline"
+            disabled={unmatched.length === 0}
             onPress={() => handleCorrect({kind: 'skip', indexes: unmatched.map(l => l.index)})}
           />
         )}

@@ -2,8 +2,10 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 import {Refusal} from '../errors';
 import {joinTags, splitTags} from './cells';
+import {NO_MATCH} from './matching';
 import {plainCardLines} from './plainText';
 import {LIST_LINE_LIMIT, readList, refuseOversize} from './readList';
+import {likelyFormat} from './review';
 import {BATCH_LINES, SKIP_REASONS, type ImportTarget} from './rows';
 
 const SEEDED = {seed: 6, numRuns: 200};
@@ -161,6 +163,16 @@ describe('the boards of a text list', () => {
       expect(boardsOf(text)).toEqual(['A: main']);
     },
   );
+});
+
+test.each([
+  [64, '36 Forest', 'commander'],
+  [20, '80 Forest', 'casual'],
+  [36, '24 Forest', 'casual'],
+  [360, '', 'casual'],
+])('a deck of %i single cards and %j is offered as %s', (singles, lands, format) => {
+  const rows = rowsOf('1 A\n'.repeat(singles) + lands, 'deck');
+  expect(likelyFormat(rows.map(row => ({row, match: NO_MATCH})))).toBe(format);
 });
 
 describe('a table', () => {

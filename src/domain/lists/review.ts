@@ -1,4 +1,6 @@
 // The preview: which lines are ready, which need the user, and the edits that the user can make.
+import {totalCopies} from '../analysis';
+import {CASUAL} from '../deckChecks';
 import {ENTRY_COPY_LIMIT, LINE_COPY_LIMIT, problemWith, tagNameSchema} from '../records';
 import type {Condition} from '../records';
 import {groupDigits} from '../wording';
@@ -138,6 +140,14 @@ export const skipSecondFaces = (lines: readonly ImportLine[]): void => {
       line.row.skipReason = SKIP_REASONS.secondFace;
     }
   }
+};
+
+/** The format to offer for an imported deck. Many sites leave the commander unmarked. */
+export const likelyFormat = (lines: readonly ImportLine[]): string => {
+  const main = lines.map(({row}) => row).filter(row => !row.skipReason && row.board === 'main');
+  const copies = totalCopies(main);
+  const singles = main.filter(row => row.quantity === 1).length;
+  return copies >= 80 && copies <= 120 && singles >= copies / 2 ? 'commander' : CASUAL;
 };
 
 /** A line in few words. A table's raw line is mostly ids and dates. */
