@@ -53,7 +53,9 @@ const tiersByRelevance = async ({index, text, cards, byName}: Results): Promise<
     return [cards];
   }
   const rest = cards.copy();
-  const tiers = [...(await cardsNamed(index, text)), byName].map(tier => {
+  // Names are compared without punctuation, but no name starts with the symbol {T}.
+  const named = (await cardsNamed(index, text)).map(tier => tier.keep(byName));
+  const tiers = [...named, byName].map(tier => {
     rest.drop(tier.keep(rest));
     return tier;
   });

@@ -86,6 +86,10 @@ describeWithRealData('search on the real cards', () => {
     );
   });
 
+  it('does not take a symbol for the first letter of a name', async () => {
+    expect(await hitsOf({text: '{T}'})).toEqual(await hitsOf({text: '{T}', sort: 'name'}));
+  });
+
   it('puts every card first when its whole name is typed', async () => {
     const cards = await db.all<{name: string}>(
       `SELECT name FROM cat.cards WHERE NOT is_extra AND (card_key % 20 = 0 OR name GLOB '*[^a-zA-Z ,''-]*')`,
