@@ -5,21 +5,32 @@ import type {OnProgress} from './catalogue/install';
 import {openCatalogue} from './catalogue/opening';
 
 let opened: Database | null = null;
+let opening: Promise<Database> | null = null;
+let onProgress: OnProgress | undefined;
 
-/** Opens the user's tables and the catalogue. A failure leaves nothing open, so it can be retried. */
-export const openAppDatabase = async (onProgress: OnProgress): Promise<Database> => {
-  if (opened) {
-    return opened;
-  }
+const open = async (): Promise<Database> => {
   const db = connect(await openDriver());
-  // Side by side, so that a browser downloads its cards while SQLite loads.
-  const steps = await Promise.allSettled([migrate(db), openCatalogue(db, onProgress)]);
-  const failure = steps.find(step => step.status === 'rejected');
-  if (failure) {
+  try {
+    // The catalogue first, so that a browser downloads or reads its cards while SQLite loads.
+    await openCatalogue(db, fraction => onProgress?.(fraction));
+    await migrate(db);
+  } catch (error) {
     await db.close();
-    throw failure.reason;
+    throw error;
   }
   return (opened = db);
+};
+
+/**
+ * Opens the user's tables and the catalogue, or joins the opening that is under way. A failure
+ * leaves nothing open, so it can be retried.
+ */
+export const openAppDatabase = (listener?: OnProgress): Promise<Database> => {
+  onProgress = listener;
+  return (opening ??= open().catch((error: unknown) => {
+    opening = null;
+    throw error;
+  }));
 };
 
 /** The app's database. Screens mount only once it is open. */
