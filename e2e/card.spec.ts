@@ -117,6 +117,7 @@ test('the set and the artist each start a search', async ({page}) => {
   await button(page, /^Limited Edition Alpha.*Search this set$/).tap();
   await expect(searchBox(page)).toHaveValue('');
   await expect(page.getByTestId('result').first()).toContainText('LEA #');
+  await expect(button(page, 'Remove Set: Limited Edition Alpha')).toBeVisible();
 });
 
 test.describe('rulings', () => {

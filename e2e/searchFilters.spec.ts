@@ -174,6 +174,7 @@ test('a format is filtered by its status', async ({page}) => {
 
 test('set, rarity, keyword and colour combine', async ({page}) => {
   await pickTyped(await openField(sheet, 'Set'), 'neon dyn', 'Choose Kamigawa: Neon Dynasty');
+  await expect(sheet).toContainText('Printed in Kamigawa: Neon Dynasty');
   await tick(await openField(sheet, 'Rarity'), 'Rare', 'Mythic');
   await pickTyped(await openField(sheet, 'Keywords'), 'ninj', 'Choose Ninjutsu');
   const color = await openField(sheet, 'Colour');
@@ -186,6 +187,7 @@ test('set, rarity, keyword and colour combine', async ({page}) => {
     {field: 'keyword', mode: 'atLeast', values: ['Ninjutsu']},
     {field: 'color', mode: 'within', values: ['U', 'B']},
   );
+  await expect(button(page, 'Remove Set: Kamigawa: Neon Dynasty')).toBeVisible();
   await button(page, 'Clear all filters').tap();
   await expect(resultCount(page)).toHaveText(await cardsWith([]));
 });

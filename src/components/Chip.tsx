@@ -3,11 +3,14 @@ import {View} from 'react-native';
 import {makeStyles, radius, space} from '../theme';
 import AppText from './AppText';
 import Icon, {type IconName} from './Icon';
+import SymbolText from './symbols/SymbolText';
 import Touchable from './Touchable';
 
 interface Props {
   label: string;
   spokenLabel?: string;
+  /** Draws the label's `{…}` as symbols. */
+  symbols?: boolean;
   onPress: () => void;
   /** Given, the chip is a toggle; left out, a button. */
   selected?: boolean;
@@ -21,6 +24,7 @@ interface Props {
 const Chip = ({
   label,
   spokenLabel,
+  symbols,
   onPress,
   selected,
   fill,
@@ -31,6 +35,7 @@ const Chip = ({
   const styles = useStyles();
   const look = fill ?? (selected ? 'accent' : undefined);
   const tone = look ? 'onFill' : 'text';
+  const words = {variant: 'secondary', tone, numberOfLines: 1, style: styles.label} as const;
   return (
     <Touchable
       label={spokenLabel ?? label}
@@ -40,9 +45,7 @@ const Chip = ({
       style={styles.target}>
       <View style={[styles.chip, look && styles[look]]}>
         {leading}
-        <AppText variant="secondary" tone={tone} numberOfLines={1} style={styles.label}>
-          {label}
-        </AppText>
+        {symbols ? <SymbolText {...words} text={label} /> : <AppText {...words}>{label}</AppText>}
         {trailing}
         {trailingIcon && <Icon name={trailingIcon} size={16} tone={tone} />}
       </View>

@@ -40,7 +40,7 @@ export const MODE_NAMES: Record<SetMode, string> = {
 };
 
 /** A chosen value as a player says it. A mana symbol stays in braces, to be drawn. */
-export const valueName = (field: SetField, value: string): string => {
+export const valueName = ({field, names}: SetFilter, value: string): string => {
   switch (field) {
     case 'identity':
     case 'color':
@@ -50,14 +50,14 @@ export const valueName = (field: SetField, value: string): string => {
     case 'format':
       return formatName(value);
     case 'set':
-      return value.toUpperCase();
+      return names?.[value] ?? value.toUpperCase();
     default:
       return value;
   }
 };
 
-const valueNames = ({field, values}: SetFilter): string[] =>
-  values.map(value => valueName(field, value));
+const valueNames = (filter: SetFilter): string[] =>
+  filter.values.map(value => valueName(filter, value));
 
 const statusOf = (filter: SetFilter): string => STATUS_NAMES[filter.status ?? 'legal'];
 

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {CardDetail} from '../../domain/cardDetail';
+import type {SetFilter} from '../../domain/search/query';
 import {sentenceCase} from '../../domain/wording';
 import {replaceSearch} from '../../stores/search';
 import {space} from '../../theme';
@@ -11,6 +12,9 @@ import CostSymbols from '../symbols/CostSymbols';
 import SetIcon from '../symbols/SetIcon';
 import Touchable from '../Touchable';
 
+/** Below this width, in the reader's text size, set and artist no longer fit side by side. */
+const ONE_LINE_FROM = 340;
+
 interface Props {
   card: CardDetail;
 }
@@ -18,11 +22,13 @@ interface Props {
 /** The name, then this printing's set and artist, each of which starts a search. */
 const CardTitle = ({card}: Props) => {
   const navigation = useNavigation();
+  const {width, fontScale} = useWindowDimensions();
+  const isWide = width / fontScale >= ONE_LINE_FROM;
   const {artist, setName, setCode} = card;
   const number = `${setCode.toUpperCase()} #${card.collectorNumber} · ${sentenceCase(card.rarity)}`;
 
-  const searchBy = (field: 'set' | 'artist', value: string): void => {
-    replaceSearch({filters: [{field, mode: 'atLeast', values: [value]}], extras: card.isExtra});
+  const searchBy = (filter: Omit<SetFilter, 'mode'>): void => {
+    replaceSearch({filters: [{...filter, mode: 'atLeast'}], extras: card.isExtra});
     navigation.navigate('Tabs', {screen: 'Search'}, {pop: true});
   };
 
@@ -35,11 +41,11 @@ const CardTitle = ({card}: Props) => {
         {card.faces.length === 1 && <CostSymbols cost={card.manaCost} size={22} />}
       </View>
       {card.printedName && <AppText variant="secondary">Printed as {card.printedName}</AppText>}
-      <View style={styles.line}>
+      <View style={isWide && styles.line}>
         <Touchable
           label={`${setName}, ${number}. Search this set`}
-          onPress={() => searchBy('set', setCode)}
-          style={[styles.line, styles.set]}>
+          onPress={() => searchBy({field: 'set', values: [setCode], names: {[setCode]: setName}})}
+          style={[styles.line, isWide && styles.grow]}>
           <SetIcon icon={card.setIcon} rarity={card.rarity} size={24} />
           <View style={styles.shrink}>
             <AppText variant="label" tone="accent">
@@ -51,8 +57,8 @@ const CardTitle = ({card}: Props) => {
         {artist && (
           <Touchable
             label={`Illustrated by ${artist}. Search this artist`}
-            onPress={() => searchBy('artist', artist)}
-            style={[styles.line, styles.artist]}>
+            onPress={() => searchBy({field: 'artist', values: [artist]})}
+            style={[styles.line, isWide && styles.artist]}>
             <Icon name="brush" size={20} />
             <View style={styles.shrink}>
               <AppText variant="label" tone="accent">
@@ -72,7 +78,6 @@ const styles = StyleSheet.create({
   title: {gap: space.xs},
   line: {flexDirection: 'row', alignItems: 'center', gap: space.s},
   grow: {flex: 1},
-  set: {flex: 1},
   artist: {maxWidth: '44%'},
   shrink: {flexShrink: 1},
 });

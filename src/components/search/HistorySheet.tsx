@@ -63,6 +63,7 @@ const HistorySheet = ({onSaveCurrent, onClosed}: Props) => {
           <View style={styles.grow}>
             <MenuRow
               icon="bookmark"
+              symbols
               title={name}
               subtitle={searchLabel(query) === name ? undefined : searchLabel(query)}
               trailing={null}
@@ -97,6 +98,7 @@ const HistorySheet = ({onSaveCurrent, onClosed}: Props) => {
         <MenuRow
           key={index}
           icon="history"
+          symbols
           title={searchLabel(query)}
           trailing={null}
           onPress={() => handleRun(query)}

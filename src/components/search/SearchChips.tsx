@@ -1,5 +1,6 @@
 import {memo} from 'react';
 import {searchLabel} from '../../domain/filterWords';
+import {spokenText} from '../../domain/mana';
 import type {SearchQuery} from '../../domain/search/query';
 import {FIRST_EXAMPLES} from '../../domain/searchExamples';
 import {changeSearch, replaceSearch, useSearch} from '../../stores/search';
@@ -22,6 +23,12 @@ const shortcutTo = (query: SearchQuery, kind: Shortcut['kind']): Shortcut => ({
   query,
   kind,
 });
+
+/** A symbol counts as one letter, and is never cut in two. */
+const shortened = (name: string): string => {
+  const letters = name.match(/\{[^{}\s]{1,8}\}|./gu) ?? [];
+  return letters.length > LONGEST_NAME ? `${letters.slice(0, LONGEST_NAME).join('')}…` : name;
+};
 
 /** Under the search box: the filters in force or, before any search, ones to start from. */
 const SearchChips = () => {
@@ -56,10 +63,9 @@ const SearchChips = () => {
       {shortcuts.map(({name, query, kind}, index) => (
         <Chip
           key={index}
-          label={
-            name.length > LONGEST_NAME ? `${[...name].slice(0, LONGEST_NAME).join('')}…` : name
-          }
-          spokenLabel={`${kind}: ${name}`}
+          label={shortened(name)}
+          symbols
+          spokenLabel={`${kind}: ${spokenText(name)}`}
           leading={<Icon name={ICONS[kind]} size={16} />}
           onPress={() => replaceSearch(query)}
         />

@@ -1,8 +1,7 @@
-import {BottomSheetScrollView, type BottomSheetScrollViewMethods} from '@gorhom/bottom-sheet';
-import {useEffect, useRef, useState} from 'react';
-import {Keyboard, TextInput, View} from 'react-native';
+import type {BottomSheetScrollViewMethods} from '@gorhom/bottom-sheet';
+import {useRef, useState} from 'react';
 import type {Draft, FilterField} from '../../../domain/filterDraft';
-import {space} from '../../../theme';
+import SheetScroll from '../../SheetScroll';
 import FieldSection from './FieldSection';
 
 interface Props {
@@ -16,45 +15,30 @@ const FieldList = ({fields, drafts, onChange}: Props) => {
   // With filters in force, their sentences matter more than the first field's controls.
   const [open, setOpen] = useState(drafts.length === 0 ? fields[0] : undefined);
   const scroller = useRef<BottomSheetScrollViewMethods>(null);
-  const content = useRef<View>(null);
   const justOpened = useRef<FilterField | null>(null);
 
-  useEffect(() => {
-    // Lifts the box being typed in, so that the keyboard hides neither it nor its suggestions.
-    const shown = Keyboard.addListener('keyboardDidShow', () => {
-      if (content.current) {
-        TextInput.State.currentlyFocusedInput()?.measureLayout(content.current, (_, top) =>
-          scroller.current?.scrollTo({y: Math.max(0, top - space.xxl)}),
-        );
-      }
-    });
-    return () => shown.remove();
-  }, []);
-
   return (
-    <BottomSheetScrollView ref={scroller} keyboardShouldPersistTaps="handled">
-      <View ref={content} collapsable={false}>
-        {fields.map(field => (
-          <FieldSection
-            key={field}
-            field={field}
-            drafts={drafts.filter(draft => draft.field === field)}
-            isOpen={field === open}
-            onToggle={() => {
-              justOpened.current = field === open ? null : field;
-              setOpen(justOpened.current ?? undefined);
-            }}
-            onChange={own => onChange([...drafts.filter(draft => draft.field !== field), ...own])}
-            onLayout={({nativeEvent: {layout}}) => {
-              if (justOpened.current === field) {
-                justOpened.current = null;
-                scroller.current?.scrollTo({y: layout.y});
-              }
-            }}
-          />
-        ))}
-      </View>
-    </BottomSheetScrollView>
+    <SheetScroll ref={scroller}>
+      {fields.map(field => (
+        <FieldSection
+          key={field}
+          field={field}
+          drafts={drafts.filter(draft => draft.field === field)}
+          isOpen={field === open}
+          onToggle={() => {
+            justOpened.current = field === open ? null : field;
+            setOpen(justOpened.current ?? undefined);
+          }}
+          onChange={own => onChange([...drafts.filter(draft => draft.field !== field), ...own])}
+          onLayout={({nativeEvent: {layout}}) => {
+            if (justOpened.current === field) {
+              justOpened.current = null;
+              scroller.current?.scrollTo({y: layout.y});
+            }
+          }}
+        />
+      ))}
+    </SheetScroll>
   );
 };
 

@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {View} from 'react-native';
+import type {ValueSuggestion} from '../../../database/search';
 import {messageOf} from '../../../domain/errors';
 import {toggleValue} from '../../../domain/filterDraft';
-import {valueName} from '../../../domain/filterWords';
 import {useValueSuggestions, type SuggestedField} from '../../../hooks/useCardSearch';
 import {makeStyles, space} from '../../../theme';
 import AppText from '../../AppText';
@@ -41,9 +41,11 @@ const TypeAhead = ({field, filter, onChange}: Props) => {
   const {data, error, isPlaceholderData} = useValueSuggestions(field, typed.trim());
   const suggestions = isTyping ? data?.slice(0, SHOWN) : undefined;
 
-  const handlePick = (value: string): void => {
+  const handlePick = ({value, label}: ValueSuggestion): void => {
     if (!filter.values.includes(value)) {
-      onChange(toggleValue(filter, value));
+      const named =
+        field === 'set' ? {...filter, names: {...filter.names, [value]: label}} : filter;
+      onChange(toggleValue(named, value));
     }
     setTyped('');
   };
@@ -55,20 +57,18 @@ const TypeAhead = ({field, filter, onChange}: Props) => {
         value={typed}
         returnKeyType="done"
         onChangeText={setTyped}
-        onSubmitEditing={() =>
-          suggestions?.[0] && !isPlaceholderData && handlePick(suggestions[0].value)
-        }
+        onSubmitEditing={() => suggestions?.[0] && !isPlaceholderData && handlePick(suggestions[0])}
       />
       {suggestions?.map(({value, label}) => (
         <Touchable
           key={value}
           label={`Choose ${label}`}
-          onPress={() => handlePick(value)}
+          onPress={() => handlePick({value, label})}
           style={styles.suggestion}>
           <AppText numberOfLines={2} style={styles.label}>
             {label}
           </AppText>
-          {field === 'set' && <AppText variant="secondary">{valueName(field, value)}</AppText>}
+          {field === 'set' && <AppText variant="secondary">{value.toUpperCase()}</AppText>}
           <Icon name={filter.values.includes(value) ? 'check' : 'plus'} size={20} tone="accent" />
         </Touchable>
       ))}

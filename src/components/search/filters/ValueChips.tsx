@@ -18,7 +18,7 @@ const ValueChips = ({filter, onChange, offered, leadingOf, children}: Props) => 
   <ChipGroup>
     {[...new Set([...offered, ...filter.values])].map(value => {
       const isChosen = filter.values.includes(value);
-      const name = valueName(filter.field, value);
+      const name = valueName(filter, value);
       return (
         <Chip
           key={value}
