@@ -1,4 +1,5 @@
 import type {Page} from '@playwright/test';
+import {printingWhere} from './support/card';
 import {importCollection} from './support/collection';
 import {button, expect, goBack, hold, openApp, openTab, test} from './support/fixtures';
 import {
@@ -113,6 +114,30 @@ test('going back keeps the query and the scroll position', async ({page}) => {
 
   await search(page, 'goblin guide', 'Goblin Guide');
   expect(await position()).toBe(0);
+});
+
+test('a list that has reached its end comes to rest', async ({page}) => {
+  await page.addInitScript(`window.commits = 0;
+    window.__REACT_DEVTOOLS_GLOBAL_HOOK__ =
+      {supportsFiber: true, inject: () => 1, onCommitFiberRoot: () => commits++}`);
+  await openApp(page);
+  await search(page, 'tarmogoyf', 'Tarmogoyf');
+  expect(await page.evaluate('commits')).toBeGreaterThan(0);
+  const commitsInASecond = () =>
+    page.evaluate('commits = 0, new Promise(done => setTimeout(() => done(commits), 1000))');
+  await expect.poll(commitsInASecond).toBe(0);
+});
+
+test("a price refreshed on the card's screen reaches its row", async ({page}) => {
+  const id = await printingWhere('real', "c.name = 'Tarmogoyf' AND set_code = 'fut'");
+  await page.route('**/prices?*', route =>
+    route.fulfill({json: [{id, priceUsd: 1234.5, priceUsdFoil: null, asOf: '2099-03-01'}]}),
+  );
+  await search(page, 'tarmogoyf s:fut', 'Tarmogoyf');
+  await resultRow(page, 'Tarmogoyf').tap();
+  await expect(page.getByRole('group', {name: 'Normal: $1,234.50'})).toBeVisible();
+  await goBack(page);
+  await expect(resultRow(page, 'Tarmogoyf')).toContainText('$1,234.50');
 });
 
 test('a set filter makes the printing a picked one', async ({page}) => {
@@ -241,6 +266,17 @@ test('recent and saved searches outlast a restart', async ({page}) => {
   await button(page, 'Delete').tap();
   await expect(history).toContainText('Save a search to run it again');
   await expect(history).not.toContainText('tarmogoyf');
+});
+
+test('an earlier search shows its symbols drawn', async ({page}) => {
+  await searchBox(page).fill('m={2}{R/G}');
+  await searchBox(page).press('Enter');
+  await button(page, 'Clear text').tap();
+  await expect(button(page, /^Recent: m=2 generic mana/).locator('svg')).toHaveCount(2);
+  await button(page, 'Saved and recent searches').tap();
+  const history = sheetNamed(page, 'Your searches');
+  await expect(button(history, /^m=2 generic mana/).locator('svg')).toHaveCount(2);
+  await expect(history).not.toContainText('{');
 });
 
 test('with a slow database, typing never waits and only the last search runs', async ({page}) => {

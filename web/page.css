@@ -24,5 +24,12 @@ body,
 /* A covered screen keeps its layout: a list that measures itself as empty loses its place. */
 #root div[aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
+}
+
+/* The same for an older browser, which has to restyle the whole screen for it. */
+@supports not (content-visibility: hidden) {
+  #root div[aria-hidden='true'][style*='display: none'] {
+    visibility: hidden;
+  }
 }

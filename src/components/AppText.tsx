@@ -1,16 +1,7 @@
-import {Text, type TextProps} from 'react-native';
-import {typeScale, useColors} from '../theme';
+import {StyleSheet, Text, type TextProps} from 'react-native';
+import {makeStyles, typeScale} from '../theme';
 
-export type Tone =
-  | 'text'
-  | 'secondaryText'
-  | 'accent'
-  | 'success'
-  | 'danger'
-  | 'warning'
-  | 'foil'
-  | 'onFill'
-  | 'onPale';
+export type Tone = keyof ReturnType<typeof useTones>;
 
 interface Props extends TextProps {
   variant?: keyof typeof typeScale;
@@ -20,8 +11,23 @@ interface Props extends TextProps {
 
 const AppText = ({variant = 'body', tone, style, ...rest}: Props) => {
   const isMinor = variant === 'secondary' || variant === 'caption';
-  const color = useColors()[tone ?? (isMinor ? 'secondaryText' : 'text')];
-  return <Text maxFontSizeMultiplier={2} style={[typeScale[variant], {color}, style]} {...rest} />;
+  const color = useTones()[tone ?? (isMinor ? 'secondaryText' : 'text')];
+  return <Text maxFontSizeMultiplier={2} style={[variants[variant], color, style]} {...rest} />;
 };
+
+// In a browser a sheet's styles are compiled once, and any others on every render.
+const variants = StyleSheet.create(typeScale);
+
+const useTones = makeStyles(colors => ({
+  text: {color: colors.text},
+  secondaryText: {color: colors.secondaryText},
+  accent: {color: colors.accent},
+  success: {color: colors.success},
+  danger: {color: colors.danger},
+  warning: {color: colors.warning},
+  foil: {color: colors.foil},
+  onFill: {color: colors.onFill},
+  onPale: {color: colors.onPale},
+}));
 
 export default AppText;

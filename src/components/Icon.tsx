@@ -1,5 +1,5 @@
 import {MaterialDesignIcons} from '@react-native-vector-icons/material-design-icons/static';
-import type {ComponentProps} from 'react';
+import {memo, type ComponentProps} from 'react';
 import {useColors} from '../theme';
 import type {Tone} from './AppText';
 
@@ -16,4 +16,4 @@ const Icon = ({name, size = 24, tone = 'secondaryText'}: Props) => (
   <MaterialDesignIcons name={name} size={size} color={useColors()[tone]} aria-hidden />
 );
 
-export default Icon;
+export default memo(Icon);

@@ -1,5 +1,6 @@
 import {
   keepPreviousData,
+  notifyManager,
   QueryClient,
   useQuery,
   type QueryKey,
@@ -7,6 +8,9 @@ import {
 } from '@tanstack/react-query';
 import type {Change, Database} from '../database/connection';
 import {appDatabase} from '../services/startup';
+
+// By default each result waits for a timer, which can cost a frame.
+notifyManager.setScheduler(queueMicrotask);
 
 // react-query pauses while the device looks offline. Local reads must run then, and reads from
 // the API must fail, so that the screen can say so.

@@ -16,7 +16,7 @@ import {
 import type {SearchQuery} from '../domain/search/query';
 import {parseTerms} from '../domain/search/terms';
 import {findWaysOut, type WaysOut} from '../services/searchAdvice';
-import {LOCAL_QUERY} from './queries';
+import {LOCAL_QUERY, queryClient} from './queries';
 import {inTurn, useLiveRead} from './useLiveRead';
 
 export type SuggestedField = Parameters<typeof suggestValues>[1];
@@ -35,6 +35,11 @@ const keyOf = (kind: string, query: SearchQuery): QueryKey => {
   return [readsCollection ? 'user' : 'catalogue', 'search', kind, query];
 };
 
+/** The one write that every search must follow: its rows show prices, and may be chosen by them. */
+export const repriceSearches = (): void => {
+  void queryClient.invalidateQueries({queryKey: ['catalogue', 'search']});
+};
+
 export interface FoundCards {
   /** The search that these rows answer, which can be a keystroke behind the one asked for. */
   query: SearchQuery;
@@ -51,7 +56,7 @@ interface PagedCards {
 }
 
 export const useCardSearch = (query: SearchQuery): PagedCards => {
-  const {data, isPlaceholderData, error, fetchNextPage, refetch} = useInfiniteQuery({
+  const {data, isPlaceholderData, error, hasNextPage, fetchNextPage, refetch} = useInfiniteQuery({
     ...LOCAL_QUERY,
     queryKey: keyOf('cards', query),
     initialPageParam: 0,
@@ -72,7 +77,11 @@ export const useCardSearch = (query: SearchQuery): PagedCards => {
     () => data?.pages[0] && {...data.pages[0], rows: data.pages.flatMap(page => page.rows)},
     [data],
   );
-  const loadMore = useCallback(() => fetchNextPage({cancelRefetch: false}), [fetchNextPage]);
+  // Past the last page a fetch still gives new data, and the list would ask again without end.
+  const loadMore = useCallback(
+    () => hasNextPage && fetchNextPage({cancelRefetch: false}),
+    [hasNextPage, fetchNextPage],
+  );
   return {found, isBehind: isPlaceholderData, error, loadMore, retry: refetch};
 };
 

@@ -2,6 +2,7 @@ import {useEffect, useMemo} from 'react';
 import {refreshQuotes} from '../services/prices';
 import {appDatabase} from '../services/startup';
 import {onWakeUp} from '../services/wakeUps';
+import {repriceSearches} from './useCardSearch';
 
 /** Keeps these printings' prices fresh while a screen shows them. Its queries then run again. */
 export const useFreshPrices = (cardIds: readonly string[] | undefined): void => {
@@ -13,7 +14,7 @@ export const useFreshPrices = (cardIds: readonly string[] | undefined): void => 
     }
     // Offline, the prices that we have stay on screen with their date.
     const refresh = (): void => {
-      refreshQuotes(appDatabase(), ids.split(',')).catch(() => undefined);
+      refreshQuotes(appDatabase(), ids.split(','), repriceSearches).catch(() => undefined);
     };
     refresh();
     return onWakeUp(refresh);

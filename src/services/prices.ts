@@ -21,7 +21,11 @@ const askFor = async (ids: readonly string[]): Promise<StoredQuote[]> => {
  * Brings the printings' prices up to date, and keeps them for offline. If the API fails it throws,
  * and the batches that did arrive are kept.
  */
-export const refreshQuotes = async (db: Database, cardIds: readonly string[]): Promise<void> => {
+export const refreshQuotes = async (
+  db: Database,
+  cardIds: readonly string[],
+  onChanged?: () => void,
+): Promise<void> => {
   const stale = await staleQuoteIds(db, cardIds, Date.now(), QUOTE_FRESH_MS);
   let changed = false;
   try {
@@ -34,6 +38,7 @@ export const refreshQuotes = async (db: Database, cardIds: readonly string[]): P
     // Every open list reads again after a write, so they hear once, and only of a real change.
     if (changed) {
       await db.write(async () => undefined);
+      onChanged?.();
     }
   }
 };

@@ -30,7 +30,9 @@ const CardResults = ({query, onChangeQuery, tools, ...options}: Props) => {
     if (found?.count === 0) {
       return <NoResults query={found.query} onChangeQuery={onChangeQuery} />;
     }
-    return found && <ResultList found={found} onEndNear={loadMore} {...options} />;
+    return (
+      found && <ResultList found={found} isBehind={isBehind} onEndNear={loadMore} {...options} />
+    );
   };
 
   return (

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import {makeStyles, radius} from '../../theme';
 import AppText from '../AppText';
@@ -44,4 +45,4 @@ const useStyles = makeStyles(colors => ({
   },
 }));
 
-export default FiltersButton;
+export default memo(FiltersButton);

@@ -5,11 +5,12 @@ import type {SearchHit} from '../../database/search';
 import type {FoundCards} from '../../hooks/useCardSearch';
 import CardStack from '../CardStack';
 import ResultRow from './ResultRow';
+import {useFirstScreenful} from './useFirstScreenful';
 
 // The browser would take the jump to the top for a drag, and end the typing.
 const DISMISS = Platform.OS === 'web' ? 'none' : 'on-drag';
 
-/** The phone's default. The browser's is twice this, and each keystroke redraws all of it. */
+/** The phone's default. The browser's is twice this. */
 const DRAW_DISTANCE = 250;
 
 // By position, so that each keystroke refills the rows on screen in place.
@@ -19,6 +20,8 @@ export type ResultListRef = FlashListRef<SearchHit>;
 
 export interface ResultListOptions {
   onPress: (card: SearchHit) => void;
+  /** As the finger lands, to get ready for the press. */
+  onPressIn?: (card: SearchHit) => void;
   onLongPress?: (card: SearchHit) => void;
   /** A control at the end of each row. */
   renderAction?: (card: SearchHit) => ReactNode;
@@ -27,11 +30,24 @@ export interface ResultListOptions {
 
 interface Props extends ResultListOptions {
   found: FoundCards;
+  /** A newer search is on its way. */
+  isBehind: boolean;
   onEndNear: () => void;
 }
 
-const ResultList = ({found, onEndNear, onPress, onLongPress, renderAction, listRef}: Props) => {
+const ResultList = ({
+  found,
+  isBehind,
+  onEndNear,
+  onPress,
+  onPressIn,
+  onLongPress,
+  renderAction,
+  listRef,
+}: Props) => {
   const text = found.query.text ?? '';
+  const searchKey = JSON.stringify(found.query);
+  const {rows, onLayout, showAll} = useFirstScreenful(searchKey, found.rows, isBehind);
 
   const renderItem: ListRenderItem<SearchHit> = useCallback(
     ({item}) => (
@@ -39,23 +55,26 @@ const ResultList = ({found, onEndNear, onPress, onLongPress, renderAction, listR
         card={item}
         text={text}
         onPress={onPress}
+        onPressIn={onPressIn}
         onLongPress={onLongPress}
         action={renderAction?.(item)}
       />
     ),
-    [text, onPress, onLongPress, renderAction],
+    [text, onPress, onPressIn, onLongPress, renderAction],
   );
 
   return (
     <CardStack
       ref={listRef}
-      scrollKey={JSON.stringify(found.query)}
+      scrollKey={searchKey}
       testID="results"
-      data={found.rows}
+      data={rows}
       renderItem={renderItem}
       keyExtractor={keyOf}
       drawDistance={DRAW_DISTANCE}
-      onEndReached={onEndNear}
+      onLayout={onLayout}
+      onScrollBeginDrag={showAll}
+      onEndReached={rows === found.rows ? onEndNear : undefined}
       onEndReachedThreshold={4}
       keyboardDismissMode={DISMISS}
     />

@@ -18,11 +18,12 @@ interface Props {
   /** What was typed, for the highlight. */
   text: string;
   onPress: (card: SearchHit) => void;
+  onPressIn?: (card: SearchHit) => void;
   onLongPress?: (card: SearchHit) => void;
   action?: ReactNode;
 }
 
-const ResultRow = ({card, text, onPress, onLongPress, action}: Props) => {
+const ResultRow = ({card, text, onPress, onPressIn, onLongPress, action}: Props) => {
   const styles = useStyles();
   const match = matchingLine(card, text);
   // Asked here, so that the many rows of unowned cards start no reads of their own.
@@ -33,6 +34,7 @@ const ResultRow = ({card, text, onPress, onLongPress, action}: Props) => {
       <Touchable
         label={spokenCard(card)}
         onPress={() => onPress(card)}
+        onPressIn={() => onPressIn?.(card)}
         onLongPress={handleLongPress}
         accessibilityActions={onLongPress && LONG_PRESS}
         onAccessibilityAction={handleLongPress}

@@ -1,9 +1,10 @@
 import {memo} from 'react';
-import Svg, {Path} from 'react-native-svg';
 import outlines from '../../assets/generated/gameOutlines';
 import {GLYPH_GRID, lookOf, type SymbolLook} from '../../domain/symbolLooks';
 import {useColors, type Palette} from '../../theme';
 import AppText from '../AppText';
+import Drawing from './Drawing';
+import type {Shape} from './drawingContract';
 
 /** The disc's radius, which leaves a margin round a glyph. */
 const R = GLYPH_GRID * 0.68;
@@ -17,12 +18,6 @@ const pill = (aspect: number): string => {
   const side = R * (aspect - 1);
   return `M${side} ${-R}a${R} ${R} 0 0 1 0 ${2 * R}H${-side}a${R} ${R} 0 0 1 0 ${-2 * R}z`;
 };
-
-interface Shape {
-  d?: string;
-  fill: string;
-  transform?: string;
-}
 
 const shapesOf = ({parts, ground, aspect}: SymbolLook, colors: Palette): Shape[] => {
   const [first, second] = parts.map(part => ({
@@ -74,17 +69,14 @@ const GameSymbol = ({symbol, size = 18}: Props) => {
     return <AppText variant="label">{`{${symbol}}`}</AppText>;
   }
   return (
-    <Svg
-      role="img"
-      accessibilityLabel={look.words}
-      pointerEvents="none"
+    <Drawing
+      label={look.words}
+
       width={size * look.aspect}
       height={size}
-      viewBox={`${-R * look.aspect} ${-R} ${2 * R * look.aspect} ${2 * R}`}>
-      {shapesOf(look, colors).map((shape, index) => (
-        <Path key={index} {...shape} />
-      ))}
-    </Svg>
+      viewBox={`${-R * look.aspect} ${-R} ${2 * R * look.aspect} ${2 * R}`}
+      shapes={shapesOf(look, colors)}
+    />
   );
 };
 

@@ -1,4 +1,5 @@
-import {PixelRatio, Platform, StyleSheet, View} from 'react-native';
+import {memo} from 'react';
+import {PixelRatio, Platform, View} from 'react-native';
 import {lookOf} from '../../domain/symbolLooks';
 import GameSymbol from './GameSymbol';
 
@@ -22,17 +23,14 @@ const InlineSymbol = ({symbol, fontSize}: Props) => {
   const box = {
     width: room * (lookOf(symbol)?.aspect ?? 1) + 2 * SIDE_BEARING,
     height: room,
+    paddingLeft: SIDE_BEARING,
     transform: [{translateY: size * SINK}],
   };
   return (
     <View style={box}>
-      <View style={styles.drawing}>
-        <GameSymbol symbol={symbol} size={size} />
-      </View>
+      <GameSymbol symbol={symbol} size={size} />
     </View>
   );
 };
 
-const styles = StyleSheet.create({drawing: {position: 'absolute', top: 0, left: SIDE_BEARING}});
-
-export default InlineSymbol;
+export default memo(InlineSymbol);

@@ -1,9 +1,9 @@
 import {memo} from 'react';
-import Svg, {Path} from 'react-native-svg';
 import outlines from '../../assets/generated/setOutlines';
 import type {Rarity} from '../../domain/card';
 import {GLYPH_GRID} from '../../domain/symbolLooks';
 import {useColors} from '../../theme';
+import Drawing from './Drawing';
 
 const VIEW_BOX = `${-GLYPH_GRID / 2} ${-GLYPH_GRID / 2} ${GLYPH_GRID} ${GLYPH_GRID}`;
 
@@ -46,11 +46,8 @@ interface Props {
 const SetIcon = ({icon, rarity = 'common', color, size = 18}: Props) => {
   const colors = useColors();
   const outline = outlines[GLYPH_NAMES.get(icon) ?? icon];
-  return (
-    <Svg aria-hidden pointerEvents="none" width={size} height={size} viewBox={VIEW_BOX}>
-      <Path d={outline ?? PLAIN_GEM} fill={color ?? colors.rarity[rarity]} />
-    </Svg>
-  );
+  const shape = {d: outline ?? PLAIN_GEM, fill: color ?? colors.rarity[rarity]};
+  return <Drawing width={size} height={size} viewBox={VIEW_BOX} shapes={[shape]} />;
 };
 
 export default memo(SetIcon);

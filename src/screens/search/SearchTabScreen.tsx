@@ -15,6 +15,7 @@ import Toolbar from '../../components/Toolbar';
 import type {CardSummary} from '../../domain/card';
 import type {Filter, SearchQuery} from '../../domain/search/query';
 import {parseTerms} from '../../domain/search/terms';
+import {readDetailAhead} from '../../hooks/useCardDetail';
 import {useCardCount} from '../../hooks/useCardSearch';
 import {startAdding} from '../../stores/adding';
 import {changeSearch, replaceSearch, useSearch} from '../../stores/search';
@@ -53,6 +54,7 @@ const SearchTabScreen = () => {
   const list = useRef<ResultListRef>(null);
   useScrollToTop(list);
 
+  const handleFilter = useCallback(() => setIsFiltering(true), []);
   const handlePress = useCallback(
     ({id}: CardSummary): void => {
       Keyboard.dismiss();
@@ -82,7 +84,7 @@ const SearchTabScreen = () => {
           onSubmitEditing={rememberCurrent}
           style={styles.field}
         />
-        <FiltersButton count={query.filters.length} onPress={() => setIsFiltering(true)} />
+        <FiltersButton count={query.filters.length} onPress={handleFilter} />
       </Toolbar>
       <SampleNotice />
       <CardResults
@@ -90,6 +92,7 @@ const SearchTabScreen = () => {
         listRef={list}
         tools={<SearchTools />}
         onPress={handlePress}
+        onPressIn={readDetailAhead}
         onLongPress={handleLongPress}
         onChangeQuery={replaceSearch}
       />
