@@ -1,5 +1,5 @@
 import {TAG_COLORS, type TagColor} from '../domain/tags';
-import {useScheme, type Scheme} from '.';
+import type {Scheme} from '.';
 
 export interface TagShade {
   fill: string;
@@ -39,4 +39,5 @@ const known = (color: string): TagColor => TAG_COLORS.find(each => each === colo
 
 export const tagHue = (color: string): string => TAG_HUES[known(color)];
 
-export const useTagShade = (color: string): TagShade => TAG_SHADES[known(color)][useScheme()];
+export const tagShade = (color: string, scheme: Scheme): TagShade =>
+  TAG_SHADES[known(color)][scheme];

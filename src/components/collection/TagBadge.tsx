@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
-import {radius, space} from '../../theme';
-import {useTagShade} from '../../theme/tagColors';
+import {radius, space, useScheme} from '../../theme';
+import {tagShade} from '../../theme/tagColors';
 import AppText from '../AppText';
 
 interface Props {
@@ -9,7 +9,7 @@ interface Props {
 }
 
 const TagBadge = ({label, color}: Props) => {
-  const {fill, ink} = useTagShade(color);
+  const {fill, ink} = tagShade(color, useScheme());
   return (
     <View style={[styles.badge, {backgroundColor: fill}]}>
       <AppText variant="caption" style={[styles.label, {color: ink}]}>

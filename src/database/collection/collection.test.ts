@@ -340,6 +340,11 @@ it('sorts in each order, with an unknown card last where its facts decide', asyn
   }
 });
 
+it('keeps an unknown card out of every card filter, even one that excludes', async () => {
+  await own(db, {cardId}, {cardId: 'unknown'});
+  expect((await pageOf(db, {text: '-t:nosuchtype'})).entries.map(e => e.cardId)).toEqual([cardId]);
+});
+
 it('knows the copies of a card across its printings', async () => {
   const rows = await db.all<{id: string; oracleId: string}>(
     `SELECT id, oracle_id AS oracleId FROM cat.printings JOIN cat.cards USING (card_key)

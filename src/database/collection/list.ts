@@ -23,16 +23,18 @@ import {partGroups, scopeOf} from './scope';
 /** Printing keys run A to Z by card. Unknown cards come last. */
 const BY_NAME = 'printing_key NULLS LAST, foil, condition, entry_row';
 
-/** What each order sorts by before the name, and which way. */
-const ORDERS: Record<CollectionSort, [key: string, direction: string]> = {
-  name: ['NULL', ''],
-  value: ['copies * unit_cents', 'DESC'],
-  price: ['unit_cents', 'DESC'],
-  quantity: ['copies', 'DESC'],
-  manaValue: ['mana_value', 'NULLS LAST'],
-  set: ["set_code || printf(' %6d', set_position)", 'NULLS LAST'],
-  changed: ['updated_at', 'DESC'],
+/** What each order puts before the name, and the columns that only it reads. */
+const ORDERS: Record<CollectionSort, {by: string[]; reads?: string[]}> = {
+  name: {by: []},
+  value: {by: ['copies * unit_cents DESC']},
+  price: {by: ['unit_cents DESC']},
+  quantity: {by: ['copies DESC']},
+  manaValue: {by: ['mana_value NULLS LAST'], reads: ['mana_value']},
+  set: {by: ['set_code NULLS LAST', 'set_position'], reads: ['set_code', 'set_position']},
+  changed: {by: ['updated_at DESC'], reads: ['updated_at']},
 };
+
+const LISTED_COLUMNS = 'entry_row, copies, unit_cents, price_date, printing_key, foil, condition';
 
 /** The JSON of `Totals`, over rows with `copies`, `unit_cents` and `price_date`. */
 export const TOTALS_JSON = `json_object(
@@ -74,14 +76,12 @@ export const readCollectionPage = async (
   limit: number,
 ): Promise<CollectionPage> => {
   const scope = await scopeOf(sql, filter);
-  const [key, direction] = ORDERS[sort];
-  const order = `sort_key ${direction}, ${BY_NAME}`;
+  const {by, reads = []} = ORDERS[sort];
+  const order = [...by, BY_NAME].join();
   // One statement, so that the filter runs once for both.
   const listing = fragment`
     WITH shown AS MATERIALIZED (
-      SELECT entry_row, copies, unit_cents, price_date, printing_key, foil, condition,
-             ${key} AS sort_key
-      FROM ${scope.shown})
+      SELECT ${[LISTED_COLUMNS, ...reads].join()} FROM ${scope.shown})
     SELECT (SELECT ${TOTALS_JSON} FROM shown) AS totals,
            (SELECT json_group_array(entry_row ORDER BY ${order})
             FROM (SELECT * FROM shown ORDER BY ${order} LIMIT ${bound(limit)})) AS page`;

@@ -10,7 +10,7 @@ import {dropTag, putTags, readTags} from './tags';
 const currentTag = async (sql: Sql, {id, name}: Tag): Promise<Tag> => {
   const tag = (await readTags(sql)).find(live => live.id === id);
   if (!tag) {
-    throw new Refusal(`The tag “${name}” was deleted or merged on another device.`);
+    throw new Refusal(`The tag “${name}” has just been deleted or merged.`);
   }
   return tag;
 };

@@ -16,10 +16,7 @@ export interface Scope {
   positionsIn(groups: string): Fragment;
 }
 
-/** Only for a condition on cards: SQLite would make these joins even when nothing reads them. */
-const JOIN_CATALOGUE = `
-  CROSS JOIN cat.cards c ON c.card_key = h.card_key
-  CROSS JOIN cat.printings p ON p.printing_key = h.printing_key`;
+const HELD_KEYS = {card: 'h.card_key', printing: 'h.printing_key'};
 
 const isTagFilter = (filter: TermFilter): filter is SetFilter => filter.field === 'tag';
 
@@ -61,11 +58,15 @@ export const scopeOf = async (
     tests.push(await tagTestOf(sql, filter));
   }
   const cardTerms = typed.terms.filter(term => !isTagFilter(term.filter));
-  const card = await ownedPrintingCondition(sql, {
-    text: [...cardTerms.map(term => term.source), typed.text].join(' '),
-    filters: filters.filter(filter => !isTagFilter(filter)),
-  });
-  const entries = fragment`holdings h ${card.where === '1' ? '' : JOIN_CATALOGUE}
+  const card = await ownedPrintingCondition(
+    sql,
+    {
+      text: [...cardTerms.map(term => term.source), typed.text].join(' '),
+      filters: filters.filter(filter => !isTagFilter(filter)),
+    },
+    HELD_KEYS,
+  );
+  const entries = fragment`holdings h
     WHERE ${selectionTest(selection)} AND ${{text: card.where, params: card.params}}`;
   return {
     shown:
