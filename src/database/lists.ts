@@ -28,6 +28,11 @@ const requireList = async (tx: Transaction, tables: ListTables, listId: string):
   }
 };
 
+/** One list's lines by what they hold, not by id: another client may derive ids in its own way. */
+const liveLines = ({lines, listColumn, variantColumn}: ListTables): string => `
+  SELECT card_id || ' ' || ${variantColumn} AS holding, min(id) AS id, quantity
+  FROM ${lines} WHERE ${listColumn} = ? AND NOT deleted GROUP BY 1`;
+
 /** Adds to and takes from a list's lines. A line that reaches zero is deleted. */
 export const changeLines = async (
   tx: Transaction,
@@ -39,15 +44,16 @@ export const changeLines = async (
   await requireList(tx, tables, listId);
   const json = JSON.stringify(changes);
   const totals = `
-    SELECT change.*, step + coalesce(line.quantity, 0) AS total, line.id IS NOT NULL AS was_there
+    SELECT coalesce(line.id, change.id) AS id, change.card_id, change.variant,
+           step + coalesce(line.quantity, 0) AS total, line.id IS NOT NULL AS was_there
     FROM (SELECT value ->> 'id' AS id, value ->> 'cardId' AS card_id,
                  value ->> 'variant' AS variant, sum(value ->> 'step') AS step
           FROM json_each(?) GROUP BY 1) change
-    LEFT JOIN ${lines} line ON line.id = change.id AND NOT line.deleted`;
+    LEFT JOIN (${liveLines(tables)}) line ON line.holding = change.card_id || ' ' || change.variant`;
 
   const excess = await tx.first<{card_id: string; total: number}>(
     `SELECT * FROM (${totals}) WHERE total > ${LINE_COPY_LIMIT}`,
-    [json],
+    [json, listId],
   );
   if (excess) {
     const {name} = await readCardSummary(tx, excess.card_id);
@@ -62,7 +68,7 @@ export const changeLines = async (
      WHERE total > 0 OR was_there
      ON CONFLICT (id) DO UPDATE
        SET quantity = excluded.quantity, deleted = excluded.deleted, ${stamped(tx)}`,
-    [listId, tx.now, json],
+    [listId, tx.now, json, listId],
   );
 };
 
@@ -75,8 +81,8 @@ export const moveLine = async (
   to: Omit<LineChange, 'step'>,
 ): Promise<void> => {
   const line = await tx.first<{quantity: number}>(
-    `SELECT quantity FROM ${tables.lines} WHERE id = ? AND NOT deleted`,
-    [from.id],
+    `SELECT quantity FROM (${liveLines(tables)}) WHERE holding = ?`,
+    [listId, `${from.cardId} ${from.variant}`],
   );
   if (line) {
     await changeLines(tx, tables, listId, [

@@ -1,7 +1,13 @@
 import axios from 'axios';
 import {addCopies} from '../../src/database/collection/add';
 import type {Database} from '../../src/database/connection';
-import {changeDeckLines, discardDeck, insertDeck, readDeck} from '../../src/database/decks';
+import {
+  changeDeckLines,
+  discardDeck,
+  insertDeck,
+  readDeck,
+  switchBoard,
+} from '../../src/database/decks';
 import {changeOwner, readLocalTally, readSyncState} from '../../src/database/sync/state';
 import {insertWishlist, readWishlistOverviews, renameWishlist} from '../../src/database/wishlists';
 import type {Grant} from '../../src/domain/accounts';
@@ -31,7 +37,8 @@ afterEach(() => db.close());
 
 const addList = (name = 'Wants') => db.write(tx => insertWishlist(tx, name));
 const pending = async () => (await readSyncState(db)).pendingCount;
-const cloudNames = async (owner = user) => (await owner.live('wishlist')).map(list => list.data.name);
+const cloudNames = async (owner = user) =>
+  (await owner.live('wishlist')).map(list => list.data.name);
 const localNames = async () => (await readWishlistOverviews(db)).map(list => list.name);
 
 /** Runs `action` once, after the server has answered and before the device hears. */
@@ -154,6 +161,38 @@ it("gives the other device a change to only a deck's cards, and keeps a deleted 
   await engine.syncNow();
   expect(await readDeck(other.db, deckId)).toBeNull();
   expect(await everyRow(other.db)).toEqual(await everyRow(db));
+});
+
+it('edits and moves a line whose id another client derived in its own way', async () => {
+  const deck = record('deck', {name: 'Burn', format: 'modern'});
+  const line = {cardId: 'c', quantity: 4, board: 'main' as const};
+  const foreign = record('deckCard', {...line, deckId: deck.id});
+  await user.push(deck, foreign);
+  await engine.syncNow();
+  await db.write(tx => changeDeckLines(tx, deck.id, [{...line, quantity: -1}]));
+  await engine.syncNow();
+  expect(await user.live('deckCard')).toMatchObject([{id: foreign.id, data: {quantity: 3}}]);
+  await db.write(tx => switchBoard(tx, deck.id, 'c', 'main'));
+  expect((await readDeck(db, deck.id))!.lines).toMatchObject([{quantity: 3, board: 'side'}]);
+});
+
+it('finishes a recheck that was cut short, and sends only what the server lacks', async () => {
+  await addList('Known');
+  await engine.syncNow();
+  await addList('Lost');
+  await db.run('UPDATE wishlists SET pending = 0');
+  session = await signIn(api.client, user.email);
+  const {pull} = transport;
+  jest
+    .spyOn(transport, 'pull')
+    .mockImplementationOnce(pull)
+    .mockRejectedValueOnce(new Error('Cut'));
+  expect((await engine.syncNow()).failure).toBe('Cut');
+
+  const push = jest.spyOn(transport, 'push');
+  await engine.syncNow();
+  expect(push.mock.calls.flatMap(call => call[2])).toMatchObject([{data: {name: 'Lost'}}]);
+  expect([await cloudNames(), await pending()]).toEqual([['Known', 'Lost'], 0]);
 });
 
 describe('switching accounts', () => {
