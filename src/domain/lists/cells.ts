@@ -27,9 +27,11 @@ export const splitTags = (cell: string): string[] => {
 export const remembered = <Value>(work: (cell: string) => Value): ((cell: string) => Value) => {
   const answers = new Map<string, Value>();
   return cell => {
-    if (!answers.has(cell)) {
-      answers.set(cell, work(cell));
+    let answer = answers.get(cell);
+    if (answer === undefined && !answers.has(cell)) {
+      answer = work(cell);
+      answers.set(cell, answer);
     }
-    return answers.get(cell) as Value;
+    return answer as Value;
   };
 };

@@ -15,8 +15,17 @@ export const cellAt = (cells: readonly string[], position: number | undefined): 
   return cell ? unguarded(cell.trim()) : '';
 };
 
-const filledCells = (cells: readonly string[], positions: readonly number[]): string[] =>
-  positions.map(position => cellAt(cells, position)).filter(Boolean);
+const filledCells = (cells: readonly string[], positions: readonly number[]): string[] => {
+  const filled: string[] = [];
+  // An indexed loop: this runs five times a row, and Hermes makes callbacks and iterators dear.
+  for (let index = 0; index < positions.length; index++) {
+    const cell = cellAt(cells, positions[index]);
+    if (cell) {
+      filled.push(cell);
+    }
+  }
+  return filled;
+};
 
 /** Shops write more into the grade: "Near Mint Foil - Japanese", "Near Mint (NM)". */
 const gradeIn = (cell: string, keys: readonly string[]): Condition | undefined => {
