@@ -36,7 +36,11 @@ const PlayerSeat = ({player, seat, onRename}: Props) => {
       style={styles.seat}
       onLayout={event => setSize(event.nativeEvent.layout)}>
       <Touchable label={`Rename ${name}`} onPress={onRename} style={styles.name}>
-        <AppText variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <AppText
+          variant="heading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
+          style={styles.centred}>
           {name}
         </AppText>
       </Touchable>
@@ -85,6 +89,7 @@ const PlayerSeat = ({player, seat, onRename}: Props) => {
 const useStyles = makeStyles(colors => ({
   seat: {...raised(colors), flex: 1, minWidth: 0, paddingHorizontal: 2, paddingBottom: space.m},
   name: {alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.xs},
+  centred: {textAlign: 'center'},
   score: {flex: 1, alignItems: 'center', justifyContent: 'center'},
   totals: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: space.m},
   buttons: {flexDirection: 'row', justifyContent: 'space-evenly', gap: space.xs},

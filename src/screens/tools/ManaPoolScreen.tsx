@@ -17,8 +17,10 @@ const ManaPoolScreen = () => {
       <Panel title={`${total} mana floating`} icon="water">
         {([...COLORS, 'C'] as const).map(kind => (
           <View key={kind} style={styles.row}>
-            <GameSymbol symbol={kind} size={40} />
-            <AppText variant="heading" style={styles.name}>
+            <View>
+              <GameSymbol symbol={kind} size={40} />
+            </View>
+            <AppText variant="heading" numberOfLines={1} style={styles.name}>
               {COLOR_NAMES[kind]}
             </AppText>
             <Stepper
@@ -36,7 +38,7 @@ const ManaPoolScreen = () => {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: space.m, paddingVertical: space.xs},
-  name: {flex: 1},
+  name: {flex: 1, minWidth: 0},
 });
 
 export default ManaPoolScreen;
