@@ -63,7 +63,7 @@ const useStyles = makeStyles(colors => ({
     paddingVertical: space.s,
     borderRadius: radius.control,
   },
-  label: {flexShrink: 1, textAlign: 'center'},
+  label: {flexShrink: 1, minWidth: 0, textAlign: 'center'},
   solid: {backgroundColor: colors.accentFill},
   destructive: {backgroundColor: colors.dangerFill},
   outline: {borderWidth: 1, borderColor: colors.accent},

@@ -37,11 +37,15 @@ const BarList = ({bars, total}: Props) => {
           <View style={styles.track}>
             <Svg width="100%" height={HEIGHT}>
               <Rect width="100%" height={HEIGHT} rx={HEIGHT / 2} fill={colors.input} />
+              {/* The outline sets the pale mana colours off from the track. */}
               <Rect
-                width={`${(count / full) * 100}%`}
-                height={HEIGHT}
+                x={0.5}
+                y={0.5}
+                width={`${(count / full) * 99}%`}
+                height={HEIGHT - 1}
                 rx={HEIGHT / 2}
                 fill={color}
+                stroke={colors.deepShadow}
               />
             </Svg>
           </View>
