@@ -1,10 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {
-  lookupKeyOf,
-  pageOf,
-  type Held,
-  type RecordSource,
-} from '../../src/domain/sync/ledger';
+import {lookupKeyOf, pageOf, type Held, type RecordSource} from '../../src/domain/sync/ledger';
 import {mergePush} from '../../src/domain/sync/merge';
 import type {Kind, PullReply, Rejection} from '../../src/domain/sync/wire';
 import {signedOut} from '../accounts/sessions';
