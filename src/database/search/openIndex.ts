@@ -4,7 +4,7 @@ import {KeySet} from '../../domain/search/keySet';
 import {refreshHoldings} from '../collection/holdings';
 import type {Sql} from '../connection';
 import {type Bytes, ownBytes} from './lookups';
-import {type CurrentPrices, readPrices, updatePrices} from './prices';
+import {type CurrentPrices, readPrices, catchUpPrices} from './prices';
 
 export interface Holdings {
   owned: KeySet;
@@ -96,7 +96,7 @@ export const openIndex = async (sql: Sql): Promise<SearchIndex> => {
     },
     currentCents: async () => {
       loaded.prices = await (loaded.prices
-        ? updatePrices(sql, loaded.prices)
+        ? catchUpPrices(sql, loaded.prices)
         : readPrices(sql, loaded.columns.cents));
       return loaded.prices.cents;
     },

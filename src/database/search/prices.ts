@@ -57,5 +57,5 @@ export const readPrices = async (sql: Sql, bundled: Int32Array): Promise<Current
 };
 
 /** Takes in only the quotes that have changed since: a large collection has thousands. */
-export const updatePrices = (sql: Sql, {cents, turn}: CurrentPrices): Promise<CurrentPrices> =>
+export const catchUpPrices = (sql: Sql, {cents, turn}: CurrentPrices): Promise<CurrentPrices> =>
   takeIn(sql, cents, '(SELECT card_id FROM quote_changes WHERE turn > ?)', [turn]);
