@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
@@ -12,7 +13,11 @@ export const device = {
   connections: new Set<{close(): unknown}>(),
 };
 
-export const onDevice = (...parts: string[]) => path.join(device.root, ...parts);
+export const onDevice = (...parts: string[]) => {
+  // Else the path would be relative, and the test would write into the project.
+  assert(device.root, 'Call newDevice first.');
+  return path.join(device.root, ...parts);
+};
 
 /** Ends the app's process: connections drop and faults end, but the files stay. */
 export const endProcess = () => {
