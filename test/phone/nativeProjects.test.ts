@@ -141,6 +141,13 @@ describe('the iOS project', () => {
     expect(Object.values(info)).not.toContain('');
   });
 
+  it('tells the store of the token to stay out of backups, with a key that it reads', () => {
+    expect(info.disableMMKVBackup).toBe(true);
+    expect(read('node_modules/react-native-mmkv-storage/ios/MMKVStorage.mm')).toContain(
+      '@"disableMMKVBackup"',
+    );
+  });
+
   it('compiles every Swift file, and defines every object that it refers to', () => {
     for (const file of fs.readdirSync(inProject(APP)).filter(name => name.endsWith('.swift'))) {
       expect(project).toContain(`/* ${file} in Sources */,`);

@@ -13,13 +13,6 @@
     <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
     <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
 
-    <!-- Lets sign-in find a browser that can open a Custom Tab. -->
-    <queries>
-        <intent>
-            <action android:name="android.support.customtabs.action.CustomTabsService" />
-        </intent>
-    </queries>
-
     <!-- React Native's Gradle plugin sets usesCleartextTraffic: true in debug, false in release. -->
     <application
         android:name=".MainApplication"
