@@ -23,6 +23,20 @@ const transformIgnorePatterns = [`node_modules/(?!(.*/node_modules/)?(${COMPILED
 const SQLITE_ERRORS = '<rootDir>/test/support/sqliteErrors.js';
 const modulePathIgnorePatterns = ['<rootDir>/(dist|.cache)/'];
 
+/** Renders components with one system's files of React Native and its libraries. */
+const phone = (os, folders) => ({
+  displayName: os,
+  preset: '@react-native/jest-preset',
+  haste: {defaultPlatform: os, platforms: [os, 'native']},
+  resolver: 'react-native-reanimated/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup.js', SQLITE_ERRORS],
+  // As Metro does. In the package's CommonJS build, worklets capture all of react-native.
+  moduleNameMapper: {'^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src'},
+  testMatch: [`<rootDir>/${folders}/*.test.tsx`],
+  transformIgnorePatterns,
+  modulePathIgnorePatterns,
+});
+
 module.exports = {
   globalSetup: '<rootDir>/test/support/buildCatalogues.ts',
   testTimeout: 60_000,
@@ -48,16 +62,7 @@ module.exports = {
       transformIgnorePatterns,
       modulePathIgnorePatterns,
     },
-    {
-      displayName: 'phone',
-      preset: '@react-native/jest-preset',
-      resolver: 'react-native-reanimated/jest/resolver.js',
-      setupFiles: ['react-native-gesture-handler/jestSetup.js', SQLITE_ERRORS],
-      // As Metro does. In the package's CommonJS build, worklets capture all of react-native.
-      moduleNameMapper: {'^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src'},
-      testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
-      transformIgnorePatterns,
-      modulePathIgnorePatterns,
-    },
+    phone('ios', '{src,test}/**'),
+    phone('android', 'test/phone'),
   ],
 };

@@ -3,7 +3,7 @@ import fs from 'node:fs';
 import notifee from '@notifee/react-native';
 import {act, configure, fireEvent, render, screen, waitFor} from '@testing-library/react-native';
 import {AxiosError} from 'axios';
-import {AppRegistry} from 'react-native';
+import {AppRegistry, DeviceEventEmitter, Platform} from 'react-native';
 import {packAssets} from '../../scripts/phoneAssets';
 import {catalogueOf} from '../support/catalogues';
 import {device, discardDevice, onDevice} from './doubles/device';
@@ -46,8 +46,10 @@ afterAll(() => {
   discardDevice();
 });
 
-const press = async (label: string | RegExp) =>
+/** It does not wait for the handler, which may be waiting for the next press. */
+const press = async (label: string | RegExp) => {
   fireEvent.press((await screen.findAllByLabelText(label)).at(-1));
+};
 
 const expectText = (text: string | RegExp) => screen.findAllByText(text);
 
@@ -171,11 +173,73 @@ it('imports a file from the document picker', async () => {
   expect(reads.mock.calls).toEqual([[uri]]);
 });
 
+it('comes to rest once a short list of results is shown', async () => {
+  await launch();
+  await expectText(/^1 card/);
+  const {queryClient} = app('hooks/queries');
+  const fetches = [];
+  const stop = queryClient
+    .getQueryCache()
+    .subscribe(({action, query}) => action?.type === 'fetch' && fetches.push(query.queryKey[2]));
+  // Asking for a page that is not there draws the list anew, which reaches its end and asks again.
+  for (let turn = 0; turn < 20; turn++) {
+    await new Promise(resolve => setTimeout(resolve, 5));
+  }
+  stop();
+  expect(fetches).not.toContain('cards');
+});
+
 it('opens the Filters sheet', async () => {
   await launch();
   await press(/^Filters/);
   expect(await expectText('Reset')).toHaveLength(1);
 });
+
+it('names a deck in one dialog, and deletes it after another', async () => {
+  const stack = await launch();
+  await press('Decks');
+  await press('New deck');
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Brief');
+  await press('Create');
+  await expectText('No cards yet');
+  act(() => stack.goBack());
+  await press('Delete Brief');
+  await press('Delete');
+  await waitFor(() =>
+    expect(screen.queryAllByLabelText('Delete Brief', {includeHiddenElements: true}).length).toBe(
+      0,
+    ),
+  );
+});
+
+it('shows a kept picture full screen with no network', async () => {
+  fs.mkdirSync(onDevice('caches', 'pictures'), {recursive: true});
+  fs.writeFileSync(onDevice('caches', 'pictures', `${ids.cardId}_front.jpg`), '');
+  await open('Card', {cardId: ids.cardId});
+  await press('Show the picture full screen');
+  await press('Close the picture');
+  expect(screen.queryByLabelText('Close the picture')).toBeNull();
+});
+
+if (Platform.OS === 'android') {
+  it('gives Back to an open sheet, and otherwise to the stack', async () => {
+    const goBack = () => act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+    const stack = await launch();
+    const routes = () => stack.getState().routes.map(({name}) => name);
+    act(() => stack.navigate('Dice'));
+    goBack();
+    expect(routes()).toEqual(['Tabs']);
+
+    act(() => stack.navigate('Life'));
+    await press('Log');
+    await expectText('Life log');
+    const sheet = screen.UNSAFE_getByType(app('components/Sheet').default).props.control;
+    const dismiss = jest.spyOn(sheet.modal.current, 'dismiss');
+    goBack();
+    expect(dismiss).toHaveBeenCalledTimes(1);
+    expect(routes()).toEqual(['Tabs', 'Life']);
+  });
+}
 
 it('exports a deck as a file through the share sheet', async () => {
   await open('DeckAnalysis', {deckId: ids.deckId});
@@ -183,8 +247,9 @@ it('exports a deck as a file through the share sheet', async () => {
   await waitFor(() => expect(screen.getByLabelText('Share file')).toBeEnabled());
   await press('Share file');
   await waitFor(() => expect(native.RNShare.open).toHaveBeenCalled());
-  const [[{urls}]] = native.RNShare.open.mock.calls;
-  expect(fs.readFileSync(urls[0].replace('file://', ''), 'utf8')).toContain(`2 ${CARD}`);
+  // For iOS the library turns `url` into `urls`.
+  const [[{urls, url = urls[0]}]] = native.RNShare.open.mock.calls;
+  expect(fs.readFileSync(url.replace('file://', ''), 'utf8')).toContain(`2 ${CARD}`);
 });
 
 it('schedules the notification for the end of a round', async () => {

@@ -6,7 +6,9 @@ import {NativeModules} from 'react-native';
 import {newDevice} from './doubles/device';
 
 jest.mock('@op-engineering/op-sqlite', () => require('./doubles/opSqlite'));
-jest.mock('react-native-fs', () => require('./doubles/fileSystem').fileSystemFor('ios'));
+jest.mock('react-native-fs', () =>
+  require('./doubles/fileSystem').fileSystemFor(require('react-native').Platform.OS),
+);
 jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
@@ -28,7 +30,11 @@ export const native = {
   RNDocumentPicker: {pick: jest.fn()},
   RNHapticFeedback: {triggerPattern: jest.fn()},
   RNInAppBrowser: {},
-  RNShare: {getConstants: () => ({}), open: jest.fn(async () => ({success: true, message: ''}))},
+  RNShare: {
+    getConstants: () => ({}),
+    isBase64File: async () => false,
+    open: jest.fn(async () => ({success: true, message: ''})),
+  },
 };
 Object.assign(NativeModules, native);
 
