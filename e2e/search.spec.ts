@@ -116,6 +116,26 @@ test('going back keeps the query and the scroll position', async ({page}) => {
   expect(await position()).toBe(0);
 });
 
+test('the rows first drawn for a search fill the list', async ({page}) => {
+  for (const text of ['goblin', 'flying', 'add one mana', 'trample']) {
+    await expect(page.getByTestId('card-results')).toHaveAttribute('aria-busy', 'false');
+    const gap = await resultCount(page).evaluateHandle(count => ({
+      atFirstDraw: new Promise<number>(done =>
+        new MutationObserver(() =>
+          requestAnimationFrame(() => {
+            const bottomOf = (element: Element) => element.getBoundingClientRect().bottom;
+            const rows = [...document.querySelectorAll('[data-testid=result]')];
+            const list = document.querySelector('[data-testid=results]')!;
+            done(bottomOf(list) - Math.max(...rows.map(bottomOf)));
+          }),
+        ).observe(count, {characterData: true, childList: true, subtree: true}),
+      ),
+    }));
+    await searchBox(page).fill(text);
+    expect(await gap.evaluate(({atFirstDraw}) => atFirstDraw)).toBeLessThanOrEqual(8);
+  }
+});
+
 test('a list that has reached its end comes to rest', async ({page}) => {
   await page.addInitScript(`window.commits = 0;
     window.__REACT_DEVTOOLS_GLOBAL_HOOK__ =

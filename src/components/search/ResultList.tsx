@@ -46,8 +46,7 @@ const ResultList = ({
   listRef,
 }: Props) => {
   const text = found.query.text ?? '';
-  const searchKey = JSON.stringify(found.query);
-  const {rows, onLayout, showAll} = useFirstScreenful(searchKey, found.rows, isBehind);
+  const {rows, searchKey, onLayout, showAll} = useFirstScreenful(found, isBehind);
 
   const renderItem: ListRenderItem<SearchHit> = useCallback(
     ({item}) => (

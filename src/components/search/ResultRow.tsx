@@ -1,8 +1,8 @@
 import {memo, type ReactNode} from 'react';
 import {View} from 'react-native';
 import type {SearchHit} from '../../database/search';
+import {excerptOf} from '../../domain/excerpt';
 import {dollars} from '../../domain/money';
-import {matchingLine} from '../../domain/search/highlight';
 import {useIsOwned} from '../../hooks/useOwned';
 import {makeStyles, raised, space} from '../../theme';
 import AppText from '../AppText';
@@ -10,6 +10,8 @@ import CardFacts, {spokenCard} from '../CardFacts';
 import OwnedLine from '../collection/OwnedLine';
 import SymbolText from '../symbols/SymbolText';
 import Touchable from '../Touchable';
+
+export const MATCH_LINES = 3;
 
 const LONG_PRESS = [{name: 'longpress', label: 'Add to collection, deck or wishlist'}];
 
@@ -25,7 +27,7 @@ interface Props {
 
 const ResultRow = ({card, text, onPress, onPressIn, onLongPress, action}: Props) => {
   const styles = useStyles();
-  const match = matchingLine(card, text);
+  const match = excerptOf(card, text);
   // Asked here, so that the many rows of unowned cards start no reads of their own.
   const isOwned = useIsOwned(card.oracleId);
   const handleLongPress = onLongPress && ((): void => onLongPress(card));
@@ -51,7 +53,7 @@ const ResultRow = ({card, text, onPress, onPressIn, onLongPress, action}: Props)
               testID="matching-line"
               variant="secondary"
               tone="text"
-              numberOfLines={3}
+              numberOfLines={MATCH_LINES}
               text={match.line}
               marks={match.marks.map(mark => ({...mark, highlight: true}))}
               style={styles.match}
