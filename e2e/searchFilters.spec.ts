@@ -103,6 +103,7 @@ test('one field includes and excludes at once, and a chip removes either', async
   const field = await openField(sheet, 'Type');
   await tick(field, 'Creature');
   await button(field, 'But not…').tap();
+  await expect(field.getByTestId('condition')).toHaveCount(2);
   await pickTyped(field, 'huma', 'Choose Human');
   const creature: Filter = {field: 'type', mode: 'atLeast', values: ['Creature']};
   await expectToApply(page, creature, {field: 'type', mode: 'exclude', values: ['Human']});
@@ -138,7 +139,7 @@ test('numbers take a star, a range and an exclusion', async ({page}) => {
   await radio(manaValue, 'At least').tap();
   await tick(manaValue, '2');
   await button(manaValue, 'And also…').tap();
-  await tick(manaValue.getByTestId('condition').last(), '4');
+  await tick(manaValue.getByTestId('condition').nth(1), '4');
   await expectToApply(
     page,
     {field: 'power', op: '=', value: '*'},
