@@ -4,7 +4,7 @@ import path from 'node:path';
 import {fetchImage} from './imageSource';
 
 /** The only names that are served, so no request can leave the media folder. */
-export const IMAGE_NAME = /^([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})_(front|back)\.jpg$/;
+const IMAGE_NAME = /^([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})_(front|back)\.jpg$/;
 
 export interface MediaOptions {
   folder: string;

@@ -2,9 +2,9 @@ import {COLORS, frontFaceOf, type Color} from './card';
 import {symbolsOf} from './mana';
 
 /** Mana values 0 to 6, then 7 and more. */
-export const CURVE_BUCKETS = 8;
+const CURVE_BUCKETS = 8;
 
-export const curveBucket = (manaValue: number): number =>
+const curveBucket = (manaValue: number): number =>
   Math.min(Math.floor(manaValue), CURVE_BUCKETS - 1);
 
 const MAIN_TYPES = [
@@ -21,7 +21,7 @@ const MAIN_TYPES = [
 /** Outside the stack and the battlefield, a card is its front face. */
 const frontWords = (typeLine: string): string[] => frontFaceOf(typeLine).split(' ');
 
-export const isLand = (typeLine: string): boolean => frontWords(typeLine).includes('Land');
+const isLand = (typeLine: string): boolean => frontWords(typeLine).includes('Land');
 
 export const isBasic = (typeLine: string): boolean => frontWords(typeLine).includes('Basic');
 
@@ -29,7 +29,7 @@ export const isLegendary = (typeLine: string): boolean =>
   frontWords(typeLine).includes('Legendary');
 
 /** The types that a breakdown counts a card under: an artifact creature has two. */
-export const mainTypesOf = (typeLine: string): string[] => {
+const mainTypesOf = (typeLine: string): string[] => {
   const words = frontWords(typeLine);
   const types = MAIN_TYPES.filter(type => words.includes(type));
   return types.length > 0 ? types : ['Other'];

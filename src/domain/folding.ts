@@ -22,5 +22,7 @@ export const foldText = (text: string): string => {
  */
 export const nameKey = (name: string): string => {
   const folded = foldText(name);
-  return folded.replace(/[^\p{L}\p{N}]+/gu, ' ').trim() || folded.trim();
+  // On Hermes the Unicode pattern is five times slower, and nearly every name is ASCII.
+  const separators = ASCII.test(folded) ? /[^a-z0-9]+/g : /[^\p{L}\p{N}]+/gu;
+  return folded.replace(separators, ' ').trim() || folded.trim();
 };

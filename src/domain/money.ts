@@ -1,6 +1,6 @@
 import {groupDigits} from './wording';
 
-export const NO_PRICE = '—';
+const NO_PRICE = '—';
 
 /** 700 as "$7.00"; a missing price as a dash. */
 export const dollars = (cents: number | null): string =>

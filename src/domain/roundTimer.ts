@@ -1,6 +1,6 @@
 import {z} from 'zod';
 
-export const MINUTE_MS = 60_000;
+const MINUTE_MS = 60_000;
 export const WARNING_MS = 5 * MINUTE_MS;
 export const ROUND_MINUTES = 50;
 

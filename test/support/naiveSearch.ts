@@ -178,7 +178,7 @@ const costHolds = ({mode, values}: SetFilter, costs: string[][]) => {
   );
 };
 
-export const numberHolds = ({op, value}: NumberFilter, stat: string | undefined) => {
+const numberHolds = ({op, value}: NumberFilter, stat: string | undefined) => {
   if (value === '*' || stat === undefined) {
     return stat?.includes('*') ?? false;
   }
