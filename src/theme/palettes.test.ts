@@ -10,7 +10,7 @@ test.each(Object.entries(PALETTES))('%s text keeps a contrast of 4.5', (_, c) =>
       [c.page, c.surface, c.input, c.accentTint],
     ),
     ...on(Object.values(c.rarity), [c.page, c.surface]),
-    ...on([c.onFill], [c.accentFill, c.successFill, c.dangerFill, c.toast]),
+    ...on([c.onFill], [c.accentFill, c.dangerFill, c.toast]),
     ...on(
       [c.onPale],
       [c.foilFill, c.highlight, ...Object.values(c.mana), ...Object.values(c.legality)],

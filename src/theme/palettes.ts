@@ -1,7 +1,6 @@
 const shared = {
   /** Fills under `onFill` text. */
   accentFill: '#1565C0',
-  successFill: '#2E7D32',
   dangerFill: '#C62828',
   onFill: '#FFFFFF',
   /** Text on the pale fills: foil, mana and legality. */
