@@ -7,19 +7,16 @@ import type {Store, Tables} from '../store/tables';
 
 const PULL_PAGE_SIZE = 2000;
 
-/** Keeps a statement well under both databases' limits on parameters. */
-const ROWS_PER_STATEMENT = 500;
+/** One of the app's batches, and well under both databases' limits on parameters. */
+const ROWS_PER_STATEMENT = 2000;
 
 const inChunks = <Item>(items: readonly Item[]): Item[][] =>
   Array.from({length: Math.ceil(items.length / ROWS_PER_STATEMENT)}, (_, index) =>
     items.slice(index * ROWS_PER_STATEMENT, (index + 1) * ROWS_PER_STATEMENT),
   );
 
-const heldIn = ({kind, id, body}: Pick<Tables['records'], 'kind' | 'id' | 'body'>): Held => ({
-  kind,
-  id,
-  ...JSON.parse(body),
-});
+const heldIn = ({kind, id, body}: Pick<Tables['records'], 'kind' | 'id' | 'body'>): Held =>
+  Object.assign(JSON.parse(body), {kind, id});
 
 /** Every read of an account's records starts here, and so is confined to that account. */
 export const recordsOf = (store: Store, userId: string): RecordSource => {
@@ -72,9 +69,9 @@ export const pushRecords = (
       recordLimit,
     });
     const rows = writes.map(({record, position}) => {
-      const {kind, id, ...body} = record;
-      const key = lookupKeyOf(record);
-      return {user_id: userId, kind, id, position, lookup_key: key, body: JSON.stringify(body)};
+      const {kind, id} = record;
+      const body = JSON.stringify({...record, kind: undefined, id: undefined});
+      return {user_id: userId, kind, id, position, lookup_key: lookupKeyOf(record), body};
     });
     for (const chunk of inChunks(rows)) {
       await tx

@@ -61,9 +61,14 @@ export const keyOf = (record: Version): string | null => {
 export const lookupKeyOf = (record: Held): string | null =>
   record.deleted || record.mergedInto !== null ? null : keyOf(record);
 
-const heldFrom = <K extends Kind>(version: Version<K>): Held<K> => ({
-  ...version,
-  shownAt: version.updatedAt,
+// Field by field: adding keys after a spread is slow enough in V8 to show in a first sync.
+const heldFrom = <K extends Kind>({kind, id, updatedAt, deleted, data}: Version<K>): Held<K> => ({
+  kind,
+  id,
+  updatedAt,
+  deleted,
+  data,
+  shownAt: updatedAt,
   mergedInto: null,
   orphaned: false,
   wildStamps: [],

@@ -173,14 +173,14 @@ export const readPushed = (raw: unknown): Version | Rejection => {
   if (!envelope.success) {
     return {id: typeof id === 'string' ? id : '', reason: reasonFor(envelope.error)};
   }
-  const head = {...envelope.data, updatedAt: Date.parse(envelope.data.updatedAt)};
+  const head = {data: null, ...envelope.data, updatedAt: Date.parse(envelope.data.updatedAt)};
   const {data, error} = DATA_SCHEMAS[head.kind].safeParse(rawData);
   if (data && JSON.stringify(data).length <= RECORD_SIZE_LIMIT) {
     return {...head, data};
   }
   // A deletion needs no contents, and must work on a record whose contents were refused.
   if (head.deleted) {
-    return {...head, data: null};
+    return head;
   }
   return {
     id: head.id,
