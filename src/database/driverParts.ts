@@ -13,6 +13,9 @@ export const OPENING_PRAGMAS: readonly string[] = [
 /** In KiB: room for the indexes and card rows that every search walks. */
 export const CATALOGUE_CACHE_PRAGMA = 'PRAGMA cat.cache_size = -32000';
 
+/** Spares a search a read call for each page it meets first. A catalogue file never changes in place. */
+const CATALOGUE_MAP_PRAGMA = 'PRAGMA cat.mmap_size = 134217728';
+
 /** Fails on a file that is empty, cut short or no catalogue at all. */
 export const CATALOGUE_PROBE = 'SELECT version FROM meta';
 
@@ -30,6 +33,7 @@ export const fileAttacher = (
     await execute('ATTACH ? AS cat', [file]);
     current = file;
     await execute(CATALOGUE_CACHE_PRAGMA, []);
+    await execute(CATALOGUE_MAP_PRAGMA, []);
   };
 
   return async file => {

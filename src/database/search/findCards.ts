@@ -1,8 +1,13 @@
 import type {CardSummary} from '../../domain/card';
 import {NO_VALUE} from '../../domain/search/indexLayout';
-import type {KeySet} from '../../domain/search/keySet';
 import {NO_EXTRAS} from '../../domain/search/match';
-import {LAST_RANK, type Page, pageByRank, pageOfTiers} from '../../domain/search/ordering';
+import {
+  LAST_RANK,
+  type Page,
+  pageByRank,
+  pageOfTiers,
+  type Tiers,
+} from '../../domain/search/ordering';
 import type {SearchQuery} from '../../domain/search/query';
 import {JOIN_QUOTE, summaryColumns} from '../catalogue/fragments';
 import type {Database, Sql} from '../connection';
@@ -48,18 +53,14 @@ const search = async (sql: Sql, query: SearchQuery): Promise<Results> => {
   };
 };
 
-const tiersByRelevance = async ({index, text, cards, byName}: Results): Promise<KeySet[]> => {
-  if (text === '' || cards.isEmpty()) {
-    return [cards];
+/** Uses up the sets of `results`. */
+const tiersByRelevance = async ({index, text, cards, byName}: Results): Promise<Tiers> => {
+  if (byName.isEmpty() || text === '') {
+    return {leaders: [], sets: [cards]};
   }
-  const rest = cards.copy();
-  // Names are compared without punctuation, but no name starts with the symbol {T}.
-  const named = (await cardsNamed(index, text)).map(tier => tier.keep(byName));
-  const tiers = [...named, byName].map(tier => {
-    rest.drop(tier.keep(rest));
-    return tier;
-  });
-  return [...tiers, rest];
+  const byRulesText = cards.drop(byName);
+  // Only from `byName`: names are compared without punctuation, but none starts with the symbol {T}.
+  return {leaders: byName.take(await cardsNamed(index, text)), sets: [byName, byRulesText]};
 };
 
 /** The keys of a page of results. Card keys run from A to Z, which settles every tie. */
@@ -71,7 +72,7 @@ const pageOf = async (
 ): Promise<number[]> => {
   const {index, cards, shownPrinting} = results;
   if (sort === 'relevance' || sort === 'name') {
-    const tiers = sort === 'name' ? [cards] : await tiersByRelevance(results);
+    const tiers = sort === 'name' ? {leaders: [], sets: [cards]} : await tiersByRelevance(results);
     const end = count - page.offset;
     const limit = Math.min(page.limit, end);
     return descending

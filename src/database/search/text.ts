@@ -38,11 +38,12 @@ export const cardsWithPhrase = async (
 /**
  * Best first: the cards of that very name, those with such a face or printed name, and those whose
  * own name starts with the text. A later face that only starts so would break their A to Z.
+ * A card can come more than once.
  */
-export const cardsNamed = async ({sql, lastCard}: SearchIndex, text: string): Promise<KeySet[]> => {
+export const cardsNamed = async ({sql}: SearchIndex, text: string): Promise<number[]> => {
   const key = nameKey(text);
   const cardsWhere = (condition: string): string =>
-    `SELECT json_group_array(card_key) AS cards FROM cat.card_names WHERE name_key ${condition}`;
+    `SELECT json_group_array(card_key ORDER BY card_key) AS cards FROM cat.card_names WHERE name_key ${condition}`;
   const rows = await sql.all<{cards: string}>(
     [
       `= ? AND kind = ${NAME_KINDS.whole}`,
@@ -53,5 +54,5 @@ export const cardsNamed = async ({sql, lastCard}: SearchIndex, text: string): Pr
       .join(' UNION ALL '),
     [key, key, key, key],
   );
-  return rows.map(({cards}) => keysIn(cards, lastCard));
+  return ([] as number[]).concat(...rows.map(({cards}) => JSON.parse(cards) as number[]));
 };

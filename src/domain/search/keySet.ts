@@ -101,6 +101,20 @@ export class KeySet {
     return this;
   }
 
+  /** Removes those of the keys that the set has, and gives them in the same order. */
+  take(keys: readonly number[]): number[] {
+    const {words} = this;
+    const taken: number[] = [];
+    for (let at = 0, end = keys.length; at < end; at++) {
+      const key = keys[at]!;
+      if (words[key >>> 5]! & (1 << key)) {
+        words[key >>> 5]! &= ~(1 << key);
+        taken.push(key);
+      }
+    }
+    return taken;
+  }
+
   /** Keeps the keys whose value in `column` lies between the bounds. */
   keepBetween(column: Int32Array, low: number, high: number): this {
     const {words} = this;

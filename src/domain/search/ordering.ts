@@ -5,11 +5,16 @@ export interface Page {
   limit: number;
 }
 
-/** A page of several sets read one after another, each in key order. */
-export const pageOfTiers = (tiers: readonly KeySet[], {offset, limit}: Page): number[] => {
-  let keys: number[] = [];
-  let skip = offset;
-  for (const tier of tiers) {
+/** The keys that lead, in their own order, and then several sets, each in key order. */
+export interface Tiers {
+  leaders: readonly number[];
+  sets: readonly KeySet[];
+}
+
+export const pageOfTiers = ({leaders, sets}: Tiers, {offset, limit}: Page): number[] => {
+  let keys = leaders.slice(offset, offset + limit);
+  let skip = Math.max(0, offset - leaders.length);
+  for (const tier of sets) {
     keys = keys.concat(tier.keys(skip, limit - keys.length));
     skip = skip > 0 ? Math.max(0, skip - tier.count()) : 0;
   }
