@@ -52,6 +52,8 @@ export const swipeLeft = async (row: Locator, distance = 240) => {
     await session.send('Input.dispatchTouchEvent', {type: 'touchMove', touchPoints});
     await row.page().waitForTimeout(20);
   }
+  // Lifted while moving, it starts a fling, and Chromium spends the next tap on stopping that.
+  await row.page().waitForTimeout(250);
   await session.send('Input.dispatchTouchEvent', {type: 'touchEnd', touchPoints: []});
   await session.detach();
 };
