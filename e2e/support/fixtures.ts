@@ -1,6 +1,7 @@
 import {test as base, expect, type Locator, type Page} from '@playwright/test';
 import {hasRealData, type Cards} from '../../test/support/catalogues';
 import {startServer, type RunningServer} from '../../test/support/server';
+import {LAG_MS, lagBehind} from './lag';
 
 export {expect};
 
@@ -25,6 +26,9 @@ export const test = base.extend<{quietConsole: void}, {cards: Cards; server: Run
   quietConsole: [
     async ({context, cards}, provide, info) => {
       info.skip(cards === 'real' && !hasRealData, 'needs the real card data');
+      if (LAG_MS > 0) {
+        await context.addInitScript(lagBehind, LAG_MS);
+      }
       const errors: string[] = [];
       context.on('weberror', error => errors.push(String(error.error())));
       context.on('console', message => {
@@ -51,7 +55,17 @@ export const openTab = (page: Page, name: string) => page.getByRole('tab', {name
 export const button = (within: Page | Locator, name: string | RegExp) =>
   within.getByRole('button', {name, exact: true});
 
-export const goBack = (page: Page) => page.getByRole('link', {name: /back$/i}).last().tap();
+/**
+ * Taps Back, and waits until the screen has gone or asks whether to leave. React Navigation acts a
+ * frame after the tap, and until then the next step would find the old screen's controls.
+ */
+export const goBack = async (page: Page) => {
+  const back = (await page.getByRole('link', {name: /back$/i}).last().elementHandle())!;
+  await back.tap();
+  await expect
+    .poll(async () => !(await back.isVisible()) || page.getByRole('dialog').isVisible())
+    .toBe(true);
+};
 
 /** Holds a real finger on the middle of a control. */
 export const hold = async (target: Locator, milliseconds = 700) => {
