@@ -61,6 +61,19 @@ describeWithRealData("other apps' exports", () => {
     }
   });
 
+  test('no card that can be played is taken for a heading, a remark or its namesake', async () => {
+    const cards = await db.all<{name: string}>(
+      `SELECT DISTINCT name FROM cat.cards WHERE NOT is_extra AND legality GLOB '*[LRB]*'`,
+    );
+    const {lines} = await previewImport(db, cards.map(({name}) => `2 ${name}`).join('\n'), 'deck');
+    const found = new Set(
+      reviewLines(lines, 'deck').matched.map(
+        ({row, match}) => `${row.quantity} ${match.card!.name}`,
+      ),
+    );
+    expect(cards.filter(({name}) => !found.has(`2 ${name}`))).toEqual([]);
+  });
+
   test('the command line prints the preview', async () => {
     const report = await runImport('arena-companion-dar.txt', 'deck');
     expect(Object.keys(report)).toEqual(['matched', 'unmatched', 'skipped', 'unusedColumns']);

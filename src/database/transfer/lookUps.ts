@@ -65,7 +65,8 @@ const CANDIDATES = `
            closest.place, closest.kind,
            CASE WHEN c.layout = 'art_series' THEN 'art'
                 WHEN c.is_extra OR s.set_type = 'token' THEN 'token' ELSE 'any' END,
-           c.legality GLOB '*[LRB]*', closest.has_number, closest.in_sets, c.printing_count,
+           c.legality GLOB '*[LRB]*' AND coalesce(s.set_type, '') NOT IN ('funny', 'memorabilia'),
+           closest.has_number, closest.in_sets, c.printing_count,
            json_object('id', p.id, 'oracleId', c.oracle_id, 'name', c.name, 'manaCost', c.mana_cost,
              'typeLine', c.type_line, 'setCode', p.set_code, 'setName', s.name, 'setIcon', s.icon,
              'collectorNumber', p.collector_number, 'rarity', p.rarity))) AS json

@@ -19,38 +19,50 @@ const meanings = <Meaning extends string>(
 /** Where a file has several columns for one field, they count in this order. */
 export const COLUMNS = {
   name: keysOf(
-    `english name, card name, name, card, product name, card title, title, cards, simple name,
-     kartenname, karte, nom, nombre, nome, carta, carte`,
+    `english name, card en, card name, name, card, product name, item name, card title, title, cards,
+     simple name, kartenname, karte, nom, nombre, nome, carta, carte`,
   ),
   simpleName: keysOf('simple name'),
   quantity: keysOf(
     `reg qty, regular qty, regular quantity, normal qty, nonfoil qty, nonfoil quantity, quantity,
      qty, count, amount, copies, quantity x, card count, quantity owned, total qty, total quantity,
-     owned, have, anzahl, menge, quantite, cantidad, quantidade, quantita`,
+     owned, have, anzahl, menge, quantite, cantidad, quantidade, quantita, qte, qtd`,
   ),
+  /** TCGplayer's count is a stock and an addition to it, and its app fills in only the second. */
+  addedQuantity: keysOf('add to quantity'),
+  /** Shops count four copies that are sold together as one. */
+  playset: keysOf('playset, is playset'),
   foilQuantity: keysOf(
     'foil qty, foil quantity, foil count, quantity foil, qty foil, special foil count, etched qty',
   ),
   cardId: keysOf('scryfall id, scryfall uuid, json id, card id, id, uuid'),
   set: keysOf(
     `set code, edition code, expansion code, set id, set abbreviation, code, exp, set, edition,
-     expansion, set name, edition name, expansion name, exp name, card set`,
+     expansion, set name, edition name, expansion name, exp name, card set,
+     edicao sigla, edicao en, edicao, edicion, edizione, espansione, erweiterung`,
   ),
   collectorNumber: keysOf(
     `collector number, collectors number, collector no, collector num, collector, card number,
-     card no, set number, number, num, no, cn`,
+     card no, set number, print number, number, num, no, cn`,
   ),
   foil: keysOf(
     `foil, is foil, finish, card finish, printing, premium, foiling, etched, is etched,
-     foil variant`,
+     foil variant, foil/reverse`,
   ),
   /** Free words about a copy, of which only a finish and "proxy" count: "signed/foil". */
   traits: keysOf('extras, variant, variance, treatment, modifier'),
-  condition: keysOf('condition, card condition, cond, grade, quality, zustand, etat'),
+  condition: keysOf(
+    `condition, card condition, cond, grade, quality, zustand, etat, qualidade, condicion,
+     condizione`,
+  ),
   tags: keysOf('tags, tag, labels, label'),
-  folder: keysOf('binder name, folder name, list name, binder, folder, location, box'),
+  folder: keysOf(
+    'binder name, folder name, list name, portfolio name, binder, folder, location, box',
+  ),
   ownership: keysOf('binder type, list type, folder type, status'),
   proxy: keysOf('proxy, is proxy'),
+  /** Columns in which apps for many games name the game. */
+  game: keysOf('game, product line, category, collection'),
   board: keysOf('board, section, zone'),
   category: keysOf('category, categories'),
   sideboarded: keysOf('sideboarded, sideboard, is sideboard'),
@@ -125,25 +137,44 @@ export const NOT_OWNED = meanings({
   proxy: 'proxied',
 });
 
+const OTHER_GAMES = new RegExp(
+  `^(pok$|ygo$|${keysOf(
+    `pokemon, yu-gi-oh, lorcana, disney lorcana, one piece, flesh and blood, flesh & blood, digimon,
+     dragon ball, star wars, riftbound, weiss schwarz, cardfight, final fantasy tcg, union arena,
+     sorcery contested realm, gundam`,
+  ).join('|')})`,
+);
+
+/** Such a card can bear the name of one of ours, as Yu-Gi-Oh's Fissure does. */
+export const isOtherGame = (cell: string): boolean => OTHER_GAMES.test(aliasKey(cell));
+
 /** `group` is a heading within a board, such as "Creatures". */
 export type Section = 'main' | 'side' | 'companion' | 'maybe' | 'tokens' | 'about' | 'group';
 
+// No word here may be a card's name, or a line such as "1 Acquire" would be taken for a heading.
 export const SECTIONS = meanings<Section>({
   main: `deck, main, main deck, mainboard, decklist, mazo, mazzo, デッキ, 덱, Колода, commander,
          commanders, comandante, commandant, kommandeur, 統率者, 사령관, Командир, 指挥官,
          oathbreaker, signature spell`,
   side: `sideboard, side, sb, side deck, sideboard cards, banquillo, reserva, réserve, サイドボード,
          사이드보드, Резерв, 备牌, attractions, stickers, contraptions, outside,
-         outside the game`,
+         outside the game, wishboard`,
   companion:
     'companion, compañero, companheiro, compagno, compagnon, gefährte, 相棒, 동료, Компаньон, 伙伴',
-  maybe: 'maybeboard, maybe, considering, acquireboard, acquire',
+  maybe: 'maybeboard, maybe, considering, acquireboard, scratchpad',
   tokens: 'tokens, tokens & extras',
   about: 'about, metadata',
   group: `creature, creatures, instant, instants, sorcery, sorceries, artifact, artifacts,
           enchantment, enchantments, planeswalker, planeswalkers, battles, land, lands, spells,
-          other spells, instants and sorceries, other, cards, cards total, total`,
+          other spells, instants and sorceries, instants and sorc., other, cards, cards total,
+          total, name, card name`,
 });
+
+/** What a table's Board column can hold. */
+export const BOARDS = new Map([...SECTIONS, ...meanings<Section>({maybe: 'acquire'})]);
+
+/** Forge's headings for what is kept beside a deck. Without brackets, they are cards or categories. */
+export const EXTRA_DECK_HEADING = /^\[(avatar|planes|schemes|conspiracy|dungeon)\]$/i;
 
 /**
  * Where a card's first category places it: "Maybeboard{noDeck},Ramp". As a category, "Tokens" holds
@@ -170,6 +201,7 @@ export const SET_CODES = new Map([
 /** Turns a shop's or a player's name for a set, in lower case, towards a code or the real name. */
 export const SET_REWORDINGS: [RegExp, string][] = [
   [/^.* \((\w{3})\)$/, '$1'],
+  [/^(gk\d)_.*|^dd3_(\w{3})$/, '$1$2'],
   [/^universes beyond: | (- .*|collectors|variants|foil|reprints|series)$|: extras$/g, ''],
   [/^commander: (.*)/, '$1 commander'],
   [/^promo pack: (.*)/, '$1 promos'],

@@ -63,6 +63,9 @@ describe('a line of text', () => {
     ['1 Foil', {names: ['Foil'], foil: false}],
     ['Commander: Dina, Soul Steeper', {names: ['Dina, Soul Steeper'], board: 'main'}],
     ['1.5 Opt', {names: ['Opt'], unread: {quantity: '1.5'}}],
+    ['3) Opt', {names: ['Opt'], unread: {quantity: '3)'}}],
+    ['1 Acquire', {quantity: 1, names: ['Acquire']}],
+    ['1 Opt [XLN] - Lightly Played Foil', {sets: ['XLN'], condition: 'LP', foil: true}],
     ['-1 Opt', {names: ['Opt'], unread: {quantity: '-1'}}],
     ['0 Opt', {skipReason: SKIP_REASONS.noCopies}],
   ])('%s', (line, expected) => {
@@ -107,6 +110,27 @@ describe('the boards of a text list', () => {
   test('a commander in a block of its own is one of the hundred', () => {
     expect(boardsOf('99 A', '', '1 B')).toEqual(['A: main', 'B: main']);
     expect(boardsOf('2 A', '', '98 B')).toEqual(['A: main', 'B: main']);
+  });
+
+  test('a commander below the sideboard is one of the hundred, unless it is placed there', () => {
+    const boards = ['A: main', 'B: side', 'C: main'];
+    expect(boardsOf('99 A', '', 'SIDEBOARD:', '7 B', '', '1 C')).toEqual(boards);
+    expect(boardsOf('98 A', '', '7 B', '', '2 C')).toEqual(boards);
+    expect(boardsOf('60 A', '', 'Sideboard', '7 B', '', '1 C')[2]).toBe('C: side');
+    expect(boardsOf('99 A', '', 'Maybeboard', '7 B', '', 'Sideboard', '1 C')[2]).toBe('C: side');
+  });
+
+  test("counts in headings and Forge's extra decks are no cards", () => {
+    expect(
+      boardsOf(
+        '60 Cards',
+        'Creature (x4)',
+        '4 Conspiracy',
+        'Side (2 cards)',
+        '[Conspiracy]',
+        '1 B',
+      ),
+    ).toEqual(['Conspiracy: main', 'B: side']);
   });
 
   test('a second block is no sideboard where it completes the deck', () => {
@@ -248,6 +272,15 @@ describe('a table', () => {
     ['Name,Qty,Condition\nA,1,NM - LP', {unread: {condition: 'NM - LP'}}],
     ['idProduct;English Name;Exp.;Condition;Amount\n7;A;XLN;LP;1', {condition: 'MP'}],
     ['Qty,Name,Printing,Foil\n1,A,XLN,', {sets: ['XLN'], foil: false, unread: null}],
+    ['Product Name,Total Quantity,Add to Quantity\nA,,3', {quantity: 3, unread: null}],
+    ['Product Name,Total Quantity,Add to Quantity\nA,2,3', {quantity: 5}],
+    ['Product Name,Total Quantity,Add to Quantity\nA,2,-1', {unread: {quantity: '-1'}}],
+    ['Item Name,Quantity,Foil/Reverse,Playset?\nA,2,TRUE,X', {quantity: 8, foil: true}],
+    ['Card #,Card,Qty (trade),Count\n65,A,9,2', {names: ['A'], collectorNumber: '65', quantity: 2}],
+    ['Card (PT),Card (EN),Qtd,Qualidade (NM SP)\nB,A,1,SP', {names: ['A'], condition: 'LP'}],
+    ['Name,Qty (plain),Qty (foil)\nA,0,2', {quantity: 2, foil: true}],
+    ['Name,Qty,Product Line\nFissure,1,YuGiOh', {skipReason: SKIP_REASONS.otherGame}],
+    ['Name,Qty,Category\nFissure,1,Sorcery', {skipReason: null}],
     ['Card Name,JSON ID\nA,', {quantity: 1, unread: null}],
     ['Name,Color Category,Status\nA,Red,Not Owned', {skipReason: SKIP_REASONS.notOwned}],
   ])('reads %j', (text, expected) => {
@@ -256,6 +289,7 @@ describe('a table', () => {
 
   test('a heading row or a Maybeboard column places cards', () => {
     expect(boardsOf('Qty,Name', '4,A', 'Sideboard,', '2,B')).toEqual(['A: main', 'B: side']);
+    expect(boardsOf('Board,Qty,Name', 'acquire,1,A')).toEqual([SKIP_REASONS.maybe]);
     expect(boardsOf('Qty,Name,Maybeboard', '1,A,true', '1,B,false')).toEqual([
       SKIP_REASONS.maybe,
       'B: main',

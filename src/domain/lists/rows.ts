@@ -54,6 +54,7 @@ export const SKIP_REASONS = {
   companion: 'The companion is also in the sideboard, and counts once',
   secondFace: 'The second face of a card that has its own line',
   notOwned: 'On a list of cards not owned',
+  otherGame: 'A card of another game',
   proxy: 'Marked as a proxy',
   noCopies: 'The quantity is 0',
   notACard: 'A total or a note, not a card',

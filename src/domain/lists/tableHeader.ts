@@ -18,14 +18,26 @@ export interface TableHeader {
   columns: Record<Field, number[]>;
 }
 
+const KNOWN_KEYS = new Set(Object.values(COLUMNS).flat());
+
+/** "Card #" is a number, where "Card" is a name. */
+const keyOf = (title: string): string => aliasKey(title.replace(/(\S) ?#$/, '$1 number'));
+
+const positionsOf = (aliases: readonly string[], keys: readonly (string | null)[]): number[] =>
+  aliases.map(alias => keys.indexOf(alias)).filter(position => position >= 0);
+
 const asHeader = (line: string, index: number, delimiter: string): TableHeader => {
   const titles = (Papa.parse<string[]>(line, {delimiter}).data[0] ?? []).map(cell => cell.trim());
-  const keys = titles.map(aliasKey);
+  const keys = titles.map(keyOf);
+  // "Foil (Y/N)" is the Foil column, but "Qty (trade)" must not displace a plain Count.
+  const keysLessHints = titles.map((title, position) =>
+    KNOWN_KEYS.has(keys[position]!) ? null : aliasKey(title.split('(')[0]!),
+  );
   const columns = Object.fromEntries(
-    Object.entries(COLUMNS).map(([field, aliases]) => [
-      field,
-      aliases.map(alias => keys.indexOf(alias)).filter(position => position >= 0),
-    ]),
+    Object.entries(COLUMNS).map(([field, aliases]) => {
+      const exact = positionsOf(aliases, keys);
+      return [field, exact.length > 0 ? exact : positionsOf(aliases, keysLessHints)];
+    }),
   ) as TableHeader['columns'];
   // Beside a Foil column, and with no other for the set, "Printing" is the set: TappedOut's decks.
   if (columns.set.length === 0 && keys.includes('foil')) {
@@ -35,8 +47,11 @@ const asHeader = (line: string, index: number, delimiter: string): TableHeader =
   return {index, delimiter, titles, keys, columns};
 };
 
-const hasQuantity = ({columns, keys}: TableHeader): boolean =>
-  columns.quantity.length + columns.foilQuantity.length > 0 || hasHabit(keys, 'rowPerCopy');
+export const hasCounts = ({columns}: TableHeader): boolean =>
+  columns.quantity.length + columns.addedQuantity.length + columns.foilQuantity.length > 0;
+
+const hasQuantity = (header: TableHeader): boolean =>
+  hasCounts(header) || hasHabit(header.keys, 'rowPerCopy');
 
 const knownColumns = ({columns}: TableHeader): number =>
   new Set(Object.values(columns).flat()).size;

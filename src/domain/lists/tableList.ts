@@ -10,6 +10,8 @@ const ALWAYS_USED: Field[] = [
   'name',
   'simpleName',
   'quantity',
+  'addedQuantity',
+  'playset',
   'foilQuantity',
   'cardId',
   'set',

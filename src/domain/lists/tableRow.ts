@@ -1,11 +1,12 @@
 import {Refusal} from '../errors';
 import type {Condition} from '../records';
 import {aliasKey, foilOf, gradeOf, hasHabit, isYes, mentionsFoil, NOT_OWNED} from './aliases';
-import {sectionOfCategories, SECTIONS, type Section} from './aliases';
+import {BOARDS, isOtherGame, sectionOfCategories, SECTIONS, type Section} from './aliases';
 import {quantityOf, remembered, splitTags, unguarded} from './cells';
 import {SKIP_REASONS, type ImportTarget, type ListRow, type UnreadCells} from './rows';
-import type {TableHeader} from './tableHeader';
+import {hasCounts, type TableHeader} from './tableHeader';
 
+const PLAYSET_SIZE = 4;
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const NO_NAME = /^[-:]*$/;
 const REMARK = /^(#|\/\/|(grand |sub)?totals?:?$)/i;
@@ -41,14 +42,17 @@ const gradeIn = (cell: string, keys: readonly string[]): Condition | undefined =
  * if it counts foils apart. Records must come in order, as a heading places those below it.
  */
 export const rowReader = (
-  {columns, keys, titles}: TableHeader,
+  header: TableHeader,
   target: ImportTarget,
 ): ((cells: string[], lineNumber: number, text: string) => ListRow[]) => {
+  const {columns, keys, titles} = header;
   const readQuantity = remembered(quantityOf);
   const readFoil = remembered(foilOf);
   const readYes = remembered(isYes);
   const readTags = remembered(splitTags);
   const readSection = remembered(cell => SECTIONS.get(aliasKey(cell)));
+  const readBoard = remembered(cell => BOARDS.get(aliasKey(cell)));
+  const readOtherGame = remembered(isOtherGame);
   const readCategory = remembered(sectionOfCategories);
   const readOwnership = remembered(cell => NOT_OWNED.get(aliasKey(cell)));
   const readGrade = remembered(cell => ({
@@ -56,7 +60,7 @@ export const rowReader = (
     foil: mentionsFoil(cell),
   }));
   const [countColumn] = columns.quantity;
-  const isRowPerCopy = countColumn === undefined && columns.foilQuantity.length === 0;
+  const isRowPerCopy = !hasCounts(header);
   const areFoilsInCount =
     hasHabit(keys, 'foilsInCount') || /^total/.test(keys[countColumn ?? -1] ?? '');
   let heading: Section = 'main';
@@ -79,12 +83,15 @@ export const rowReader = (
     }
     const own = readYes(sideboarded)
       ? 'side'
-      : (readSection(cellAt(cells, columns.board[0])) ??
+      : (readBoard(cellAt(cells, columns.board[0])) ??
         readCategory(cellAt(cells, columns.category[0])));
     return own && own !== 'group' ? own : heading;
   };
 
   const reasonToSkip = (cells: string[], section: Section): string | null => {
+    if (filledCells(cells, columns.game).some(readOtherGame)) {
+      return SKIP_REASONS.otherGame;
+    }
     if (target === 'deck') {
       return section === 'maybe' || section === 'tokens' ? SKIP_REASONS[section] : null;
     }
@@ -150,8 +157,23 @@ export const rowReader = (
     return total === null ? count : String(total - foils);
   };
 
+  /** The row's copies, or the cell that cannot be read as it was written. */
+  const countIn = (cells: string[]): string => {
+    const stock = cellAt(cells, countColumn);
+    const added = cellAt(cells, columns.addedQuantity[0]);
+    const size = readYes(cellAt(cells, columns.playset[0])) ? PLAYSET_SIZE : 1;
+    if (added === '' && size === 1) {
+      return stock;
+    }
+    const parts = [stock, added].filter(Boolean);
+    return (
+      parts.find(part => readQuantity(part) === null) ??
+      String(size * parts.reduce((sum, part) => sum + readQuantity(part)!, 0))
+    );
+  };
+
   return (cells, lineNumber, text) => {
-    const written = cellAt(cells, countColumn);
+    const written = countIn(cells);
     if (readQuantity(written) === null) {
       const filled = cells.map(cell => cell.trim()).filter(Boolean);
       const named = filled.length === 1 ? readSection(filled[0]!) : undefined;

@@ -15,8 +15,9 @@ export interface TextLine {
 const LONGEST_LINE = 500;
 
 // A spaced "x" is a multiplier only in lower case and before a name: X is a card too.
+// "3." and "3)" may number a list, so they are taken whole, and then are no quantity.
 const LEADING_QUANTITY =
-  /^\(?([x×]?-?\d+(?:[.,]\d*)?[xX×]?)(?:[)*]| [x×](?= +[^([]))?(?:[\s,;]+(?=\S)|(?<=\dx)(?=[A-Z]))/;
+  /^(?:\(([x×]?\d+[x×]?)\)|([x×]?-?\d+(?:[.,]\d*|\))?[xX×]?))(?:\*| [x×](?= +[^([]))?(?:[\s,;]+(?=\S)|(?<=\dx)(?=[A-Z]))/;
 const TRAILING_QUANTITY = /(?:\s[xX×] ?|[\t;]|[,:] ?|\s[-–] )(\d+)$/;
 const QUANTITY_AFTER_NAME = /\s([x×]\d+|\d+[x×])(?= [([*]|$)/;
 const ENCLOSED_QUANTITY = /\s[([]([x×]?[1-9]\d?[x×]?)[)\]]$/;
@@ -28,7 +29,7 @@ const CODE_AND_NUMBER = /^([a-z\d]{3})[ :#]+(\d{1,3}[a-z★]?)$/i;
 // Only grades that are no set's code: "(EX)" is Exodus.
 const TRAIT = String.raw`(?:[\w-]+ )?(?:non-?)?foil(?: etched)?|etched|f|nm|lp|sp|mp|hp|dmg|damaged|near mint|\w+ly played`;
 const MARKER = new RegExp(String.raw` (?:\*([\w-]+)\*|[([](${TRAIT})[)\]])(?= |$)`, 'i');
-const LAST_WORD = /(?: -|,)? ((?:non[- ]?)?foil|nm|lp|mp|hp|dmg)$/i;
+const LAST_WORD = /(?: -|,)? ((?:non[- ]?)?foil|nm|lp|mp|hp|dmg|near mint|\w+ly played)$/i;
 
 /** Reads "4x Name (SET) 12 *F* [Category] #tag" and its relatives. All but the name is optional. */
 export const readTextLine = (text: string, lineNumber: number): TextLine => {
@@ -69,10 +70,12 @@ export const readTextLine = (text: string, lineNumber: number): TextLine => {
   take('', /^[-*•] /);
   let section: Section | undefined = take('', /^SB(:| (?=\d))/i) ? 'side' : undefined;
   section ??= take(':', /^commander:/i) ? 'main' : undefined;
-  const count = (take('', LEADING_QUANTITY) ??
+  const counted =
+    take('', LEADING_QUANTITY) ??
     take('', TRAILING_QUANTITY) ??
     take('', QUANTITY_AFTER_NAME) ??
-    take('', ENCLOSED_QUANTITY))?.[1];
+    take('', ENCLOSED_QUANTITY);
+  const count = counted?.[1] ?? counted?.[2];
   if (count !== undefined) {
     const quantity = quantityOf(count);
     row.quantity = quantity ?? 0;

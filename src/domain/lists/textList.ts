@@ -1,10 +1,11 @@
 import {nameKey} from '../folding';
-import {aliasKey, sectionOfCategories, SECTIONS, type Section} from './aliases';
+import {aliasKey, EXTRA_DECK_HEADING, sectionOfCategories, SECTIONS, type Section} from './aliases';
 import {BATCH_LINES, SKIP_REASONS} from './rows';
 import type {ParsedList, ImportTarget, ListRow, RowBatch} from './rows';
 import {readTextLine} from './textLine';
 
 const COMMANDER_DECK_SIZE = 100;
+const MOST_COMMANDERS = 2;
 const SMALLEST_DECK = 40;
 const LARGEST_SIDEBOARD = 15;
 const LONGEST_HEADING = 40;
@@ -14,11 +15,14 @@ const ABOUT_TITLE = /^name\s+(.+)/i;
 // LAYOUT lines hold the arrangement of XMage's editor.
 const COMMENT = /^(\/\/|#|[-=_*]{3,}$|LAYOUT (MAIN|SIDEBOARD):)/;
 
-/** "Sideboard", "SIDEBOARD:", "//Sideboard", "Creatures (12)", "24 Lands". */
-const headingOf = (line: string): Section | undefined =>
-  line.length > LONGEST_HEADING
-    ? undefined
-    : SECTIONS.get(aliasKey(line.replace(/\d+( cards)?/gi, '')));
+/** "Sideboard", "SIDEBOARD:", "//Sideboard", "Creatures (12)", "24 Lands", "60 cards". */
+const headingOf = (line: string): Section | undefined => {
+  if (line.length > LONGEST_HEADING) {
+    return undefined;
+  }
+  const words = line.replace(/(\W)\d+ cards|\(x\d+\)|\d+/gi, '$1');
+  return SECTIONS.get(aliasKey(words)) ?? (EXTRA_DECK_HEADING.test(line) ? 'side' : undefined);
+};
 
 /** A list that went through a spreadsheet has quotes around lines with commas, and empty cells. */
 const tidied = (line: string): string => {
@@ -43,6 +47,8 @@ interface Block {
   rows: ListRow[];
   /** Those without a quantity. */
   bareRows: ListRow[];
+  /** A heading or its first line says where it belongs. */
+  isPlaced: boolean;
 }
 
 const hasQuantities = ({rows, bareRows}: Block): boolean => rows.length > bareRows.length;
@@ -65,6 +71,17 @@ const skipOwnHeadings = (blocks: Block[]): boolean => {
 const copiesIn = (rows: readonly ListRow[]): number =>
   rows.reduce((sum, row) => sum + row.quantity, 0);
 
+/** Some sites end a list with its commanders, in a block below the sideboard. Takes that block out. */
+const takeClosingCommanders = (blocks: Block[]): void => {
+  const last = blocks[blocks.length - 1];
+  if (last && blocks.length > 2 && !last.isPlaced) {
+    const copies = copiesIn(last.rows);
+    if (copies <= MOST_COMMANDERS && copiesIn(blocks[0]!.rows) + copies === COMMANDER_DECK_SIZE) {
+      blocks.pop()!.rows.forEach(row => (row.board = 'main'));
+    }
+  }
+};
+
 /** With no headings, the second of two blocks is the sideboard, unless they are parts of one deck. */
 const markSecondBlock = (blocks: ListRow[][]): void => {
   const [first = 0, second = 0] = blocks.map(copiesIn);
@@ -73,7 +90,7 @@ const markSecondBlock = (blocks: ListRow[][]): void => {
   const isOneDeck =
     second > LARGEST_SIDEBOARD
       ? isHundred || first < SMALLEST_DECK
-      : isHundred && Math.min(first, second) <= 2;
+      : isHundred && Math.min(first, second) <= MOST_COMMANDERS;
   if (blocks.length === 2 && !isOneDeck) {
     blocks[1]!.forEach(row => (row.board = 'side'));
   }
@@ -97,6 +114,7 @@ function* rowBatches(lines: readonly string[], target: ImportTarget): Generator<
   let current: Section = 'main';
   let hasHeadings = false;
   let startsBlock = true;
+  let followsHeading = false;
 
   for (let index = 0; index < lines.length; index++) {
     const text = tidied(lines[index]!);
@@ -108,6 +126,7 @@ function* rowBatches(lines: readonly string[], target: ImportTarget): Generator<
         current === 'about' || (current === 'companion' && companions[0]) ? 'main' : current;
     } else if (heading) {
       hasHeadings ||= heading !== 'about';
+      followsHeading = true;
       current = heading === 'group' ? current : heading;
     } else if (COMMENT.test(text) || TITLE.test(text)) {
       hasHeadings ||= blocks.length > 0 && /\p{L}/u.test(text);
@@ -125,9 +144,10 @@ function* rowBatches(lines: readonly string[], target: ImportTarget): Generator<
         row.skipReason = SKIP_REASONS.noCopies;
       }
       if (startsBlock) {
-        blocks.push({rows: [], bareRows: []});
-        startsBlock = false;
+        blocks.push({rows: [], bareRows: [], isPlaced: followsHeading || own !== undefined});
       }
+      startsBlock = false;
+      followsHeading = false;
       const block = blocks[blocks.length - 1]!;
       block.rows.push(row);
       if (!hasQuantity) {
@@ -141,6 +161,7 @@ function* rowBatches(lines: readonly string[], target: ImportTarget): Generator<
     }
   }
 
+  takeClosingCommanders(blocks);
   if (!skipOwnHeadings(blocks) && !hasHeadings) {
     // In a list with quantities, a block without any is a title or a note.
     const counted = blocks.filter(hasQuantities);
