@@ -2,6 +2,8 @@ import Sqlite from 'better-sqlite3';
 import type {Quote, Ruling} from '../../src/domain/cardApi';
 
 export interface LiveData {
+  /** False when it was built with no rulings file. */
+  hasRulings: boolean;
   /** Undefined for an unknown printing. */
   rulingsOf(cardId: string): Ruling[] | undefined;
   quotesOf(cardIds: string[]): Quote[];
@@ -25,6 +27,7 @@ export const openLiveData = (file: string): LiveData => {
      FROM json_each(?) wanted CROSS JOIN printings p ON p.id = wanted.value`,
   );
   return {
+    hasRulings: sqlite.prepare('SELECT 1 FROM rulings LIMIT 1').get() !== undefined,
     rulingsOf: cardId => {
       const found = printing.get(cardId);
       return found && rulings.all(found.oracleId);

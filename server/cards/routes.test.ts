@@ -41,6 +41,11 @@ afterEach(async () => {
   shop.remove();
 });
 
+test('with no rulings file, a card is not said to have none', async () => {
+  await start([bulkCard(1)]);
+  expect((await get(`/cards/${idOf(1)}/rulings`)).statusCode).toBe(503);
+});
+
 describe('card data', () => {
   beforeEach(() => {
     shop.write('meta.json', '{"asOf": "2026-03-01"}');

@@ -110,7 +110,12 @@ export const cardRoutes: FastifyPluginAsyncZod<CardRouteOptions> = async (app, {
       },
     },
     async (request, reply) => {
-      const rulings = live.current().rulingsOf(request.params.id);
+      const data = live.current();
+      // An empty list would tell a player that the card has none.
+      if (!data.hasRulings) {
+        throw new ApiError(503, 'This server has no rulings file.');
+      }
+      const rulings = data.rulingsOf(request.params.id);
       if (!rulings) {
         throw new ApiError(404, 'This server has no card with that id.');
       }

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {FACE_SEPARATOR} from '../../src/domain/card';
 
 // The fields that the builder uses of the published card, set and ruling objects. The message of a
 // required field is the cause under which a row that lacks it is counted.
@@ -15,8 +16,6 @@ const NO_RULES = 'no rules data (layout, mana value or colour identity)';
 /** What a card of one face has at the top, and a card of several has on each face. */
 const faceFields = {
   name: required('no name'),
-  oracle_id: text,
-  cmc: z.number().nullish(),
   mana_cost: text,
   type_line: text,
   oracle_text: text,
@@ -35,13 +34,15 @@ const faceFields = {
 const faceSchema = z.object({...faceFields, layout: text});
 export type BulkFace = z.infer<typeof faceSchema>;
 
-export const bulkCardSchema = z
+const cardSchema = z
   .object(
     {
       object: z.literal('card', 'not a card').optional(),
       id: z.guid('no id').toLowerCase(),
+      oracle_id: required('no oracle id'),
       ...faceFields,
       layout: required(NO_RULES),
+      cmc: z.number(NO_RULES),
       color_identity: z.array(z.string(), NO_RULES),
       keywords: list,
       card_faces: z.array(faceSchema).nullish(),
@@ -59,9 +60,22 @@ export const bulkCardSchema = z
     },
     'not a card',
   )
-  .refine(card => card.oracle_id || card.card_faces?.[0]?.oracle_id, 'no oracle id')
   .refine(card => card.type_line || card.card_faces?.[0]?.type_line, 'no type line')
-  .refine(card => typeof (card.cmc ?? card.card_faces?.[0]?.cmc) === 'number', NO_RULES);
+  .refine(card => card.card_faces?.length || !card.name.includes(FACE_SEPARATOR), 'no faces');
+
+type RawFaces = {oracle_id?: unknown; cmc?: unknown}[];
+type RawCard = RawFaces[number] & {card_faces?: RawFaces; cardFaces?: RawFaces};
+
+export const bulkCardSchema = z.preprocess((card: RawCard | null) => {
+  if (card && typeof card === 'object') {
+    // Some tools rename the faces when they save a card again.
+    card.card_faces ??= card.cardFaces;
+    // A reversible printing has these on its faces only.
+    card.oracle_id ||= card.card_faces?.[0]?.oracle_id;
+    card.cmc ??= card.card_faces?.[0]?.cmc;
+  }
+  return card;
+}, cardSchema);
 export type BulkCard = z.infer<typeof bulkCardSchema>;
 
 export const bulkSetSchema = z.object(

@@ -83,7 +83,7 @@ const oracleOf = (card: BulkCard): Oracle => {
     nameKey: nameKey(name),
     layout,
     isExtra: EXTRA_LAYOUTS.includes(layout) || typeLine === 'Card',
-    manaValue: card.cmc ?? bulkFaces[0]!.cmc!,
+    manaValue: card.cmc,
     typeLine,
     colors: colorMask([card, ...bulkFaces].flatMap(part => part.colors ?? [])),
     identity: colorMask(card.color_identity),
@@ -126,9 +126,6 @@ export const pricesOf = ({prices}: BulkCard): [cents: number | null, foilCents: 
   centsOf(prices?.usd_foil) ?? centsOf(prices?.usd_etched),
 ];
 
-export const oracleIdOf = (card: BulkCard): string =>
-  card.oracle_id || card.card_faces![0]!.oracle_id!;
-
 export const TWO_SIDED_LAYOUTS = [
   'transform',
   'modal_dfc',
@@ -144,7 +141,8 @@ const printingOf = (card: BulkCard): Printing => {
     id: card.id,
     setCode: card.set.toLowerCase(),
     collectorNumber: card.collector_number,
-    rarity: RARITIES.find(rarity => rarity === card.rarity) ?? 'special',
+    // Some tools keep only the first letter when they save a card again.
+    rarity: RARITIES.find(rarity => [rarity, rarity[0]].includes(card.rarity)) ?? 'special',
     artist: card.artist || front!.artist || null,
     releasedAt: card.released_at || null,
     digital: card.digital ?? false,
@@ -188,7 +186,7 @@ export class CardPool {
   }
 
   private cardFor(bulk: BulkCard): PooledCard {
-    const oracleId = oracleIdOf(bulk);
+    const oracleId = bulk.oracle_id;
     const provisional = bulk.layout === REVERSIBLE;
     let card = this.cards.get(oracleId);
     if (!card) {

@@ -1,6 +1,6 @@
 import type Sqlite from 'better-sqlite3';
 import type {BulkCard, BulkRuling} from './bulkFormat';
-import {imagesOf, oracleIdOf, pricesOf} from './cardPool';
+import {imagesOf, pricesOf} from './cardPool';
 import type {BuildRecord} from './facts';
 
 const TABLES = `
@@ -42,7 +42,7 @@ export const startLiveData = (
   const printing = sqlite.prepare('INSERT INTO printings VALUES (?, ?, ?, ?, ?, ?)');
   const ruling = sqlite.prepare('INSERT INTO rulings VALUES (?, ?, ?)');
   return {
-    addPrinting: card => printing.run(card.id, oracleIdOf(card), pricesOf(card), imagesOf(card)),
+    addPrinting: card => printing.run(card.id, card.oracle_id, pricesOf(card), imagesOf(card)),
     addRuling: row => ruling.run(row.oracle_id, row.published_at, row.comment),
     finish: (pricesAsOf, {fingerprint, catalogueSha256, nextRelease}) => {
       sqlite

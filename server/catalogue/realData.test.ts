@@ -38,6 +38,17 @@ describeWithRealData('files as they are published', () => {
     ).toEqual([{name: 'Zndrsplt, Eye of Wisdom', faces: null, has_back: 1}]);
   });
 
+  test('cards that another tool saved again keep their faces and rarity', async () => {
+    await build('verbatim-cards.jsonl');
+    expect(shop.query(`SELECT name FROM cards WHERE name LIKE '% // %' AND faces IS NULL`)).toEqual(
+      [],
+    );
+    expect(
+      shop.query(`SELECT rarity, faces ->> '$[0].defense' AS defense, faces ->> '$[1].oracleText' AS back
+                  FROM cards JOIN printings USING (card_key) WHERE name LIKE 'Invasion of Belenon%'`),
+    ).toEqual([{rarity: 'uncommon', defense: '5', back: 'Creatures you control get +1/+1.'}]);
+  });
+
   test('one JSON array is read', async () => {
     await build('cards-as-array.json');
     expect(printings()).toBe(require(sharedPath('card-data-odd', 'cards-as-array.json')).length);
@@ -46,7 +57,7 @@ describeWithRealData('files as they are published', () => {
   test('incomplete rows are counted by cause, and nothing is made of them', async () => {
     const before = printings();
     await expect(build('incomplete-cards.jsonl.gz')).rejects.toThrow(
-      /no usable cards \(3,279 rows: no oracle id; 1,278 rows: no rules data/,
+      /no usable cards \(4,172 rows: no oracle id; 385 rows: no rules data/,
     );
     expect(printings()).toBe(before);
   });

@@ -66,10 +66,11 @@ test('rows that cannot be used are counted by cause', async () => {
     bulkCard(1),
     bulkCard(1),
     bulkCard(2, {oracle_id: null}),
-    bulkCard(3, {oracle_id: ''}),
+    bulkCard(3, {oracle_id: '', layout: undefined}),
     bulkCard(4, {cmc: undefined}),
     bulkCard(5, {keywords: 7}),
     null,
+    bulkCard(6, {name: 'Here // There', layout: 'split'}),
   ]);
   expect(said.split('\n').filter(line => line.startsWith('  '))).toEqual([
     '  2 rows: no oracle id',
@@ -77,6 +78,7 @@ test('rows that cannot be used are counted by cause', async () => {
     '  1 row: no rules data (layout, mana value or colour identity)',
     '  1 row: a bad keywords field',
     '  1 row: not a card',
+    '  1 row: no faces',
   ]);
   expect(meta().printing_count).toBe(1);
 });
