@@ -9,11 +9,14 @@ const SECTIONS = [
   'Cycling',
   'Landwalk',
   'Daybound and Nightbound',
-  'Destroy',
-  'Manifest',
-  'Manifest Dread',
+  'Echo',
 ].map(title => ({title, number: `rule ${title}`}));
-const GLOSSARY = ['Ability Word', 'Treasure'].map(title => ({title, number: `glossary:${title}`}));
+const ACTIONS = ['Destroy', 'Manifest', 'Manifest Dread', 'Mill', 'Scry', 'Goad'];
+const VOCABULARY = {
+  sections: [...SECTIONS, ...ACTIONS.map(title => ({title, number: `701.${title}`}))],
+  glossary: ['Ability Word', 'Treasure Token'].map(title => ({title, number: `glossary:${title}`})),
+  abilityWordRule: 'They mean nothing. The ability words are council’s dilemma, eerie, and void.',
+};
 
 const face = (oracleText: string, name = 'Test Subject') => ({
   name,
@@ -23,7 +26,7 @@ const face = (oracleText: string, name = 'Test Subject') => ({
 });
 
 const read = (text: string, keywords: string[] = [], name?: string) =>
-  abilitiesOf(face(text, name), termsOf(text, keywords, SECTIONS, GLOSSARY));
+  abilitiesOf(face(text, name), termsOf(text, keywords, VOCABULARY));
 
 const links = (...card: Parameters<typeof read>) =>
   read(...card).flatMap(({text, links: found}) =>
@@ -53,9 +56,20 @@ test.each([
   ['Nightbound', [], ['Nightbound > rule Daybound and Nightbound']],
   ['Forestcycling {2}', ['Forestcycling', 'Cycling'], ['Forestcycling > rule Cycling']],
   ['It gains islandwalk.', [], ['islandwalk > rule Landwalk']],
-  ['Manifest dread.', [], ['Manifest dread > rule Manifest Dread']],
+  ['Manifest dread.', [], ['Manifest dread > 701.Manifest Dread']],
+  ['Its owner manifests dread.', [], ['manifests dread > 701.Manifest Dread']],
+  [
+    'A goaded player mills, then scries.',
+    [],
+    ['goaded > 701.Goad', 'mills > 701.Mill', 'scries > 701.Scry'],
+  ],
+  ['Void — Draw a card.', [], ['Void > glossary:Ability Word']],
+  ["Council's dilemma — Draw.", [], ["Council's dilemma > glossary:Ability Word"]],
+  ['Touch the Void — Put a void counter on it.', [], []],
+  ['Echo of the Lost — Draw a card.', [], []],
+  ['It gets an echo counter and a flying counter.', [], ['flying > rule Flying']],
   ['Raid — Draw a card.', ['Raid'], ['Raid > glossary:Ability Word']],
-  ['Create a Treasure token.', ['Treasure'], ['Treasure > glossary:Treasure']],
+  ['Create a Treasure token.', ['Treasure'], ['Treasure > glossary:Treasure Token']],
   ['Destroy it. (It has flying.)', [], []],
   ['Flashback {1}', [], []],
   ['Search for a card named Storm Crow.', [], []],

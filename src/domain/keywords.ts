@@ -23,8 +23,22 @@ const EVERYDAY = new Set(
   ),
 );
 
+/** The counters that grant their keyword. A fuse or plot counter only shares its name with one. */
+const KEYWORD_COUNTERS =
+  /^(flying|(first|double) strike|deathtouch|decayed|exalted|haste|hexproof|indestructible|lifelink|menace|reach|shadow|trample|vigilance)$/;
+
 const LETTER = /[A-Za-z]/;
 const OPENS_A_PHRASE = /(^|[\n"“(]|[.:—•|] ?)$/;
+/** What follows the first word of a title, as in "Echo of the Lost — ". */
+const REST_OF_A_TITLE = /^( [a-z]+)*( [A-Z][a-z]+)+ — /;
+
+/** A keyword action is a verb: "mills", "scries", "goaded", "manifests dread". */
+const formsOf = ({word, number}: RuleTerm): string[] =>
+  number.startsWith('701.')
+    ? ['', 's', 'es', 'd', 'ed'].map(ending =>
+        word.replace(/^\S+/, verb => (ending ? verb.replace(/ry$/, 'ri') : verb) + ending),
+      )
+    : [word];
 
 const occurrences = (text: string, word: string): Stretch[] => {
   const found: Stretch[] = [];
@@ -43,11 +57,23 @@ const overlap = (a: Stretch, b: Stretch): boolean => a.start < b.end && b.start 
 const lowered = (text: string): string =>
   text.replace(/[A-Z]/g, letter => letter.toLowerCase()).replace(/’/g, "'");
 
-/**
- * Where a paragraph uses the terms, each once, the longer of two that overlap. A word within a
- * name is no keyword: neither in the card's own `names`, nor with a capital in mid-sentence,
- * where only a glossary term such as Treasure has one.
- */
+/** Whether the words at `spot` are the term, and not a part of some name. */
+const isMeant = (paragraph: string, spot: Stretch, term: RuleTerm): boolean => {
+  const opensPhrase = OPENS_A_PHRASE.test(paragraph.slice(0, spot.start));
+  const after = paragraph.slice(spot.end);
+  if (term.isAbilityWord) {
+    return opensPhrase && after.startsWith(' — ');
+  }
+  if (/^ counters?\b/.test(after)) {
+    return KEYWORD_COUNTERS.test(term.word);
+  }
+  // In mid-sentence, only a glossary term such as Treasure has a capital.
+  return opensPhrase
+    ? !REST_OF_A_TITLE.test(after)
+    : !/[A-Z]/.test(paragraph[spot.start]!) || term.number.startsWith('glossary');
+};
+
+/** Where a paragraph uses the terms outside the card's `names`: each once, longer ones first. */
 export const termsIn = (
   paragraph: string,
   terms: readonly RuleTerm[],
@@ -62,13 +88,10 @@ export const termsIn = (
         .filter(name => name.length > term.word.length)
         .flatMap(name => occurrences(paragraph, name)),
     ];
-    const place = occurrences(text, term.word).find(
-      spot =>
-        !taken.some(other => overlap(spot, other)) &&
-        (paragraph[spot.start] === text[spot.start] ||
-          term.number.startsWith('glossary') ||
-          OPENS_A_PHRASE.test(paragraph.slice(0, spot.start))),
-    );
+    const place = formsOf(term)
+      .flatMap(form => occurrences(text, form))
+      .sort((a, b) => a.start - b.start)
+      .find(spot => !taken.some(other => overlap(spot, other)) && isMeant(paragraph, spot, term));
     if (place) {
       found.push({...place, term});
     }
@@ -76,15 +99,22 @@ export const termsIn = (
   return found.sort((a, b) => a.start - b.start);
 };
 
+/** The parts of the rules that name terms. */
+export interface Vocabulary {
+  sections: readonly RuleHeading[];
+  glossary: readonly RuleHeading[];
+  /** The rule that ends "The ability words are adamant, addendum, …". */
+  abilityWordRule: string;
+}
+
 /**
- * The terms that may be in a card's text: every keyword with a section of its own, since the data
- * does not list those that a card only grants, and the card's listed keywords that have none.
+ * The terms that may be in a card's text: every keyword with a section of its own and every ability
+ * word, since the data does not list those that a card only grants, and its other listed keywords.
  */
 export const termsOf = (
   rulesText: string,
   keywords: readonly string[],
-  sections: readonly RuleHeading[],
-  glossary: readonly RuleHeading[],
+  {sections, glossary, abilityWordRule}: Vocabulary,
 ): RuleTerm[] => {
   const text = lowered(rulesText);
   const numbers = new Map(
@@ -97,7 +127,8 @@ export const termsOf = (
     ),
   );
   const defined = (word: string): string | undefined =>
-    glossary.find(({title}) => title.toLowerCase().replace(' (obsolete)', '') === word)?.number;
+    glossary.find(({title}) => title.toLowerCase().replace(/ (\(obsolete\)|token)$/, '') === word)
+      ?.number;
 
   const explain = (word: string): RuleTerm[] => {
     if (text.includes(`${word} — `)) {
@@ -112,10 +143,13 @@ export const termsOf = (
   };
 
   const landwalks = text.match(/\b(plains|island|swamp|mountain|forest)walk\b/g) ?? [];
+  const abilityWords = (/ability words are (.+)\./.exec(lowered(abilityWordRule))?.[1] ?? '')
+    .split(/, (?:and )?/)
+    .filter(word => word !== '' && text.includes(`${word} — `));
   return [
     ...[...numbers].map(([word, number]) => ({word, number})),
-    ...[...new Set([...keywords.map(lowered), ...landwalks])]
+    ...[...new Set([...keywords.map(lowered), ...landwalks, ...abilityWords])]
       .filter(word => !numbers.has(word))
       .flatMap(explain),
-  ].filter(({word}) => !EVERYDAY.has(word) && text.includes(word));
+  ].filter(term => !EVERYDAY.has(term.word) && formsOf(term).some(form => text.includes(form)));
 };

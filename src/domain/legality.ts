@@ -36,6 +36,7 @@ const FORMAT_NAMES = new Map([
   ['brawl', 'Brawl'],
   ['standardbrawl', 'Standard Brawl'],
   ['competitivebrawl', 'Competitive Brawl'],
+  ['historicbrawl', 'Historic Brawl'],
   ['explorer', 'Explorer'],
   ['duel', 'Duel Commander'],
   ['paupercommander', 'Pauper Commander'],

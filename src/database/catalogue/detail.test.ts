@@ -94,6 +94,19 @@ describeWithRealData('card detail', () => {
     ]);
   });
 
+  test.each([
+    ['Altar of Dementia', 'mills', 'Mill'],
+    ['Brazen Buccaneers', 'explores', 'Explore'],
+    ['Bake into a Pie', 'Food', 'Food Token'],
+    ['Balemurk Leech', 'Eerie', 'Ability Word'],
+  ])('on %s, "%s" opens %s', async (name, word, title) => {
+    const {faces, terms} = await detailOf(name);
+    const {term} = abilitiesOf(faces[0]!, terms).flatMap(({text, links}) =>
+      links.filter(({start, end}) => text.slice(start, end) === word),
+    )[0]!;
+    expect((await readTermRules(db, term.number))[0]!.title).toBe(title);
+  });
+
   test("every card's costs and rules text are drawn with no raw symbol left", async () => {
     const faces = await db.all<Face>(
       `SELECT coalesce(face.value ->> 'name', c.name) AS name,

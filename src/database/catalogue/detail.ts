@@ -36,9 +36,11 @@ const KEYWORD_SECTIONS = `
 
 const GLOSSARY_TERMS = `
   SELECT json_group_array(json_object('number', number, 'title', title))
-  FROM cat.rules WHERE parent = 'glossary' AND c.keywords <> '[]'
-    AND replace(lower(title), ' (obsolete)', '') IN
+  FROM cat.rules WHERE parent = 'glossary'
+    AND replace(replace(lower(title), ' (obsolete)', ''), ' token', '') IN
       (SELECT lower(value) FROM json_each(c.keywords) UNION ALL SELECT '${ABILITY_WORD_TERM}')`;
+
+const ABILITY_WORD_RULE = `coalesce((SELECT body FROM cat.rules WHERE number = '207.2c'), '')`;
 
 const LETTERS_BY_FORMAT = `
   SELECT json_group_object(format, substr(c.legality, position, 1)) FROM cat.formats`;
@@ -47,7 +49,7 @@ type Flag = 'digital' | 'isExtra' | 'hasBack';
 type Json = 'faces' | 'flavorTexts' | 'letters' | 'keywords' | 'sections' | 'glossary';
 type DetailRow = Omit<CardDetail, Flag | Json | 'standings' | 'terms'> &
   Record<Flag, number> &
-  Record<Json, string>;
+  Record<Json | 'abilityWordRule', string>;
 
 /** One statement, so that the screen paints after one round trip. Null for an unknown id. */
 export const readCardDetail = async (sql: Sql, cardId: string): Promise<CardDetail | null> => {
@@ -57,7 +59,8 @@ export const readCardDetail = async (sql: Sql, cardId: string): Promise<CardDeta
             c.identity, c.printing_count AS printingCount, c.keywords, ${FACES} AS faces,
             p.has_back AS hasBack, p.printed_name AS printedName, a.name AS artist,
             coalesce(p.flavor_text, '[]') AS flavorTexts, (${LETTERS_BY_FORMAT}) AS letters,
-            (${KEYWORD_SECTIONS}) AS sections, (${GLOSSARY_TERMS}) AS glossary
+            (${KEYWORD_SECTIONS}) AS sections, (${GLOSSARY_TERMS}) AS glossary,
+            ${ABILITY_WORD_RULE} AS abilityWordRule
      FROM ${WANTED_CARD}
      JOIN cat.sets s ON s.code = p.set_code
      LEFT JOIN cat.artists a ON a.artist_key = p.artist_key ${JOIN_QUOTE}`,
@@ -66,13 +69,16 @@ export const readCardDetail = async (sql: Sql, cardId: string): Promise<CardDeta
   if (!row) {
     return null;
   }
-  const {letters, keywords, sections, glossary, ...plain} = row;
+  const {letters, keywords, sections, glossary, abilityWordRule, ...plain} = row;
   const faces = JSON.parse(row.faces) as Face[];
   const terms: RuleTerm[] = termsOf(
     faces.map(face => face.oracleText).join('\n'),
     JSON.parse(keywords) as string[],
-    JSON.parse(sections) as RuleHeading[],
-    JSON.parse(glossary) as RuleHeading[],
+    {
+      sections: JSON.parse(sections) as RuleHeading[],
+      glossary: JSON.parse(glossary) as RuleHeading[],
+      abilityWordRule,
+    },
   );
   return {
     ...plain,
