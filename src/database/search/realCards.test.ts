@@ -86,6 +86,15 @@ describeWithRealData('search on the real cards', () => {
     );
   });
 
+  it.each(['W/U', 'U/B', 'B/R', 'R/G', 'G/W', 'W/B', 'U/R', 'B/G', 'R/W', 'G/U', 'G/U/P'])(
+    'finds {%s} in rules text whichever colour is typed first',
+    async symbol => {
+      const printed = await namesOf(`{${symbol}}`);
+      expect(printed.length).toBeGreaterThan(0);
+      expect(await namesOf(`{${symbol.replace(/(.)\/(.)/, '$2/$1')}}`)).toEqual(printed);
+    },
+  );
+
   it('does not take a symbol for the first letter of a name', async () => {
     expect(await hitsOf({text: '{T}'})).toEqual(await hitsOf({text: '{T}', sort: 'name'}));
   });

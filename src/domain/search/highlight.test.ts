@@ -3,7 +3,7 @@ import {matchingLine} from './highlight';
 const CARD = {
   name: 'Cliffside Ox',
   rulesText:
-    "Flying\n{T}: Return Æther Dûl's ward to its owner’s hand.\nIt gets −1/−1. Draw a card.",
+    "Flying\n{T}: Return Æther Dûl's ward to its owner’s hand.\nIt gets −1/−1. Draw a card.\nWard {G/W}",
 };
 
 const marked = (typed: string) => {
@@ -15,6 +15,7 @@ it.each([
   ['fly', ['Flying']],
   ['ox {t} hand', ['{T}', 'hand']],
   ['aether duls', ["Æther Dûl's"]],
+  ['{w/g}', ['{G/W}']],
   ['owners', ['owner’s']],
   ['-1/-1', ['−1/−1']],
   ['t:ox o:"draw a card"', ['Draw a card']],

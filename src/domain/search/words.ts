@@ -6,8 +6,14 @@ export const INSIDE_NAME_LENGTH = 3;
 // A symbol, perhaps still being typed; or letters and digits, with the sign of "+1" or "-X".
 const WORD = /\{[a-z0-9/⁄∞]{1,7}\}?|(?:\B[+-](?=\d|x\b))?[\p{L}\p{N}]+/gu;
 
+/** Hybrid symbols whose colours are not in the order that cards print. */
+const BACKWARD_HYBRID = /\{(u\/w|b\/[wu]|r\/[ub]|g\/[br]|w\/[rg]|u\/g)/g;
+
 /** Keeps the length of a text that has no accents, ligatures or apostrophes. */
-const foldWords = (text: string): string => foldText(text).replace(/−/g, '-');
+const foldWords = (text: string): string =>
+  foldText(text)
+    .replace(/−/g, '-')
+    .replace(BACKWARD_HYBRID, (_, pair: string) => `{${pair[2]}/${pair[0]}`);
 
 /** The folded words of a name, a rules text or a query. */
 export const wordsOf = (text: string): string[] => foldWords(text).match(WORD) ?? [];
