@@ -1,4 +1,3 @@
-import type {CardSummary} from '../../domain/card';
 import {NO_VALUE} from '../../domain/search/indexLayout';
 import {NO_EXTRAS} from '../../domain/search/match';
 import {
@@ -9,21 +8,12 @@ import {
   type Tiers,
 } from '../../domain/search/ordering';
 import type {SearchQuery} from '../../domain/search/query';
-import {JOIN_QUOTE, summaryColumns} from '../catalogue/fragments';
 import type {Database, Sql} from '../connection';
+import {readHits, type SearchHit} from './hits';
 import {type Matches, matchCards, readQuery} from './matching';
 import {openIndex, type SearchIndex} from './openIndex';
-import {SHOWN_CENTS} from './prices';
 import {narrowPrintings} from './printings';
 import {cardsNamed} from './text';
-
-/** A card that a search found, as the printing that its row shows. */
-export interface SearchHit extends CardSummary {
-  /** The normal price, else the foil one. */
-  priceCents: number | null;
-  /** Of all faces, one ability a line. */
-  rulesText: string;
-}
 
 export interface SearchPage {
   /** Of all results, not of this page. */
@@ -91,17 +81,6 @@ const pageOf = async (
   return pageByRank(cards.keys(), rankOf, page);
 };
 
-// CROSS JOIN keeps the rows in the order of the list.
-const READ_ROWS = `
-  SELECT ${summaryColumns()}, ${SHOWN_CENTS} AS priceCents,
-         coalesce(c.oracle_text,
-                  (SELECT group_concat(value ->> 'oracleText', char(10)) FROM json_each(c.faces)),
-                  '') AS rulesText
-  FROM json_each(?) shown
-  CROSS JOIN cat.printings p ON p.printing_key = shown.value
-  CROSS JOIN cat.cards c ON c.card_key = p.card_key
-  LEFT JOIN cat.sets s ON s.code = p.set_code ${JOIN_QUOTE}`;
-
 /** How many cards meet the query, and one page of them. Typed terms in its text count as filters. */
 export const findCards = (db: Database, query: SearchQuery, page: Page): Promise<SearchPage> =>
   db.read(async sql => {
@@ -111,7 +90,7 @@ export const findCards = (db: Database, query: SearchQuery, page: Page): Promise
       return {count, rows: []};
     }
     const printings = (await pageOf(results, count, query, page)).map(results.shownPrinting);
-    return {count, rows: await sql.all<SearchHit>(READ_ROWS, [JSON.stringify(printings)])};
+    return {count, rows: await readHits(sql, printings)};
   });
 
 export const countCards = (db: Database, query: SearchQuery): Promise<number> =>

@@ -13,11 +13,12 @@ export const ownBytes = (bytes: Bytes): Uint8Array => new Uint8Array(bytes as Ar
 export const PAST_ANY_ENDING = 'char(1114111)';
 
 // Of the terms that start with a prefix, either the first is a branch that stands for them all,
-// or there are only a few. The list is materialised so that its JSON is read once.
+// or there are only a few. OFFSET keeps SQLite from merging the list into the query, where it
+// would read the JSON again for each use; MATERIALIZED would do that by building a table.
 const READ_SETS = `
-  WITH wanted AS MATERIALIZED (
+  WITH wanted AS (
     SELECT key AS lookup, value ->> 0 AS field, value ->> 1 AS low, value ->> 2 AS high
-    FROM json_each(?))
+    FROM json_each(?) LIMIT -1 OFFSET 0)
   SELECT lookup, sets.keys
   FROM wanted
   CROSS JOIN cat.search_sets sets

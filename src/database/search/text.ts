@@ -35,24 +35,38 @@ export const cardsWithPhrase = async (
   }
 };
 
+const cardsCalled = (kinds: string): string => `
+  SELECT json_group_array(card_key) FROM cat.card_names WHERE name_key = key AND kind ${kinds}`;
+
+// Cards are numbered in the order of these keys, so those that start alike are one run of numbers.
+const endOfRun = (direction: 'ASC' | 'DESC'): string => `
+  SELECT card_key FROM cat.card_names
+  WHERE name_key BETWEEN key AND key || ${PAST_ANY_ENDING} AND +kind = ${NAME_KINDS.whole}
+  ORDER BY name_key ${direction}, kind ${direction}, card_key ${direction} LIMIT 1`;
+
+const READ_NAMED = `
+  SELECT (${cardsCalled(`= ${NAME_KINDS.whole}`)}) AS whole,
+         (${cardsCalled(`> ${NAME_KINDS.whole}`)}) AS other,
+         coalesce((${endOfRun('ASC')}), 1) AS low, coalesce((${endOfRun('DESC')}), 0) AS high
+  FROM (SELECT ? AS key)`;
+
+const inOrder = (json: string): number[] => (JSON.parse(json) as number[]).sort((a, b) => a - b);
+
 /**
  * Best first: the cards of that very name, those with such a face or printed name, and those whose
  * own name starts with the text. A later face that only starts so would break their A to Z.
  * A card can come more than once.
  */
 export const cardsNamed = async ({sql}: SearchIndex, text: string): Promise<number[]> => {
-  const key = nameKey(text);
-  const cardsWhere = (condition: string): string =>
-    `SELECT json_group_array(card_key ORDER BY card_key) AS cards FROM cat.card_names WHERE name_key ${condition}`;
-  const rows = await sql.all<{cards: string}>(
-    [
-      `= ? AND kind = ${NAME_KINDS.whole}`,
-      `= ? AND kind > ${NAME_KINDS.whole}`,
-      `BETWEEN ? AND ? || ${PAST_ANY_ENDING} AND kind = ${NAME_KINDS.whole}`,
-    ]
-      .map(cardsWhere)
-      .join(' UNION ALL '),
-    [key, key, key, key],
-  );
-  return ([] as number[]).concat(...rows.map(({cards}) => JSON.parse(cards) as number[]));
+  const {whole, other, low, high} = (await sql.first<{
+    whole: string;
+    other: string;
+    low: number;
+    high: number;
+  }>(READ_NAMED, [nameKey(text)]))!;
+  const cards = [...inOrder(whole), ...inOrder(other)];
+  for (let card = low; card <= high; card++) {
+    cards.push(card);
+  }
+  return cards;
 };
