@@ -44,6 +44,17 @@ describeWithRealData('advice on searching', () => {
     expect((await findWaysOut(db, {text: 'lightning bolt t:land'})).nearNames).toEqual([]);
   });
 
+  test.each([
+    ['t:gob mv=1', 't:Goblin mv=1'],
+    ['knight kw=first', 'knight kw="First strike"'],
+    ['s:"neon dynasty" t:saga', 's:neo t:saga'],
+    ['a:gua t:faerie', 'a:"Rebecca Guay" t:faerie'],
+    ['t:rat c=wubrg', undefined],
+  ])('completes the term in %s to %s', async (text, completed) => {
+    expect(await countCards(db, {text})).toBe(0);
+    expect((await findWaysOut(db, {text})).fullTerms[0]?.query.text).toBe(completed);
+  });
+
   test.each(
     Object.entries(SEARCH_EXAMPLES)
       .filter(([title]) => title !== 'Your collection')

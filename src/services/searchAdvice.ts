@@ -1,8 +1,9 @@
 import type {Database} from '../database/connection';
-import {countCards, nearestNames} from '../database/search';
+import {countCards, nearestNames, suggestValues} from '../database/search';
 import {filterLabel} from '../domain/filterWords';
+import {termOf} from '../domain/search/indexLayout';
 import type {SearchQuery} from '../domain/search/query';
-import {parseTerms} from '../domain/search/terms';
+import {type ParsedTerms, parseTerms, withValue} from '../domain/search/terms';
 
 interface Candidate {
   label: string;
@@ -17,6 +18,8 @@ interface WayOut extends Candidate {
 export interface WaysOut {
   /** For words that look misspelt. */
   nearNames: Candidate[];
+  /** For terms whose value is only a part of one, such as `t:gob` or `s:kamigawa`. */
+  fullTerms: WayOut[];
   /** Most cards first. */
   drops: WayOut[];
 }
@@ -39,7 +42,35 @@ const joined = (parts: string[]): string =>
     .filter(Boolean)
     .join(' ');
 
-/** For a search that finds nothing: the names that were probably meant, and what to drop. */
+const withTermAs = (query: SearchQuery, term: string, replacement: string): SearchQuery => ({
+  ...query,
+  text: ` ${query.text} `.split(` ${term} `).join(` ${replacement} `).replace(/ +/g, ' ').trim(),
+});
+
+const completions = async (
+  db: Database,
+  query: SearchQuery,
+  {source, filter}: ParsedTerms['terms'][number],
+): Promise<Candidate[]> => {
+  const {field} = filter;
+  const isListed = field === 'type' || field === 'keyword' || field === 'set' || field === 'artist';
+  if (!isListed || !('values' in filter) || filter.values.length > 1) {
+    return [];
+  }
+  const typed = filter.values[0]!;
+  const known = await suggestValues(db, field, typed);
+  return known.some(({value}) => termOf(value) === termOf(typed))
+    ? []
+    : known.map(({value, label}) => {
+        const term = withValue(source, value);
+        return {
+          label: field === 'set' ? `${term} (${label})` : term,
+          query: withTermAs(query, source, term),
+        };
+      });
+};
+
+/** For a search that finds nothing: the names and terms that were probably meant, and what to drop. */
 export const findWaysOut = async (db: Database, query: SearchQuery): Promise<WaysOut> => {
   const {text = '', filters = []} = query;
   const parsed = parseTerms(text);
@@ -57,7 +88,7 @@ export const findWaysOut = async (db: Database, query: SearchQuery): Promise<Way
     })),
     ...[...new Set(terms)].map(term => ({
       label: `Drop ${term}`,
-      query: {...query, text: joined(` ${text} `.split(` ${term} `))},
+      query: withTermAs(query, term, ''),
     })),
   ];
   const drops = (await counted(db, candidates)).sort((a, b) => b.count - a.count);
@@ -73,6 +104,11 @@ export const findWaysOut = async (db: Database, query: SearchQuery): Promise<Way
     drops.push(...(await counted(db, bigger)));
   }
 
+  const completed: Candidate[] = [];
+  for (const term of parsed.terms) {
+    completed.push(...(await completions(db, query, term)));
+  }
+
   const isMisspelt = words !== '' && (await countCards(db, {text: words, extras: true})) === 0;
   const names = isMisspelt ? await nearestNames(db, words) : [];
   return {
@@ -80,6 +116,7 @@ export const findWaysOut = async (db: Database, query: SearchQuery): Promise<Way
       label: name,
       query: {...query, text: joined([name, ...terms])},
     })),
+    fullTerms: (await counted(db, completed)).slice(0, MOST_SHOWN),
     drops: drops.slice(0, MOST_SHOWN),
   };
 };

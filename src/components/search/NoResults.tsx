@@ -22,7 +22,7 @@ const NoResults = ({query, onChangeQuery}: Props) => {
   const padding = usePagePadding();
   const {data: ways, isPending} = useWaysOut(query);
   const groups = [
-    {title: 'Did you mean', offers: ways?.nearNames ?? []},
+    {title: 'Did you mean', offers: ways ? [...ways.nearNames, ...ways.fullTerms] : []},
     {title: 'Loosen the search', offers: ways?.drops ?? []},
   ].filter(({offers}) => onChangeQuery && offers.length > 0);
 

@@ -234,6 +234,10 @@ const PIECE = /(?:["“”„][^"“”„]*["“”„]?|[^\s"“”„])+/g;
 const TERM = /^(-?)([a-z]+)(>=|<=|!=|[:=<>≥≤])([^]*)$/i;
 const LONG_OPERATORS: Record<string, string> = {'≥': '>=', '≤': '<='};
 
+/** A typed term with another value. */
+export const withValue = (source: string, value: string): string =>
+  source.replace(TERM, '$1$2$3') + (/\s/.test(value) ? `"${value}"` : value);
+
 const QUOTES = /["“”„]/g;
 const WORD_JUST_BEGUN = new RegExp(`[\\s/-][^\\s"“”„/-]{1,${OPEN_END_LENGTH - 1}}$`);
 
