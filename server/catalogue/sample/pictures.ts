@@ -1,6 +1,7 @@
 import {foldText} from '../../../src/domain/folding';
-import type {BulkCard, BulkFace} from '../bulkFormat';
+import type {BulkFace} from '../bulkFormat';
 import {Canvas, GLYPH_WIDTH} from './canvas';
+import type {PublishedCard} from './printings';
 
 const INK = '17150f';
 const PAPER = 'f4efe2';
@@ -46,7 +47,7 @@ const drawLandscape = (canvas: Canvas, [, sky, far, near]: string[], seed: numbe
 };
 
 /** One side of a sample card as a PNG of 488 by 680. */
-export const drawCard = (card: BulkCard, face: BulkFace): Buffer => {
+export const drawCard = (card: PublishedCard, face: BulkFace): Buffer => {
   const [color = 'none', second] = card.color_identity;
   const scheme = SCHEMES[second ? 'several' : color]!;
   const canvas = new Canvas(244, 340, 2);

@@ -117,8 +117,10 @@ const print = (design: Design, set: BulkSet, number: number): BulkCard => {
   };
 };
 
+export type PublishedCard = Omit<BulkCard, 'oracle_id' | 'cmc'> & Partial<BulkCard>;
+
 /** As published, a reversible printing has the card twice, and its oracle id only on the faces. */
-const reversed = (card: BulkCard): BulkCard => ({
+const reversed = (card: BulkCard): PublishedCard => ({
   ...card,
   name: [card.name, card.name].join(FACE_SEPARATOR),
   oracle_id: undefined,
@@ -127,9 +129,9 @@ const reversed = (card: BulkCard): BulkCard => ({
   card_faces: [card, card].map(face => ({...face, layout: 'normal'})),
 });
 
-export const samplePrintings = (): BulkCard[] => {
+export const samplePrintings = (): PublishedCard[] => {
   const numbers = new Map<string, number>();
-  const printIn = (code: string, design: Design, changes?: Partial<BulkCard>): BulkCard => {
+  const printIn = (code: string, design: Design, changes?: Partial<BulkCard>): PublishedCard => {
     numbers.set(code, (numbers.get(code) ?? 0) + 1);
     const set = SAMPLE_SETS.find(candidate => candidate.code === code)!;
     const card = {...print(design, set, numbers.get(code)!), ...changes};
