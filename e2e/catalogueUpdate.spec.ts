@@ -30,6 +30,7 @@ const checkRow = (page: Page) => button(page, /^Check for update/);
 
 test('real cards replace sample ones by themselves, while searches go on', async ({page, own}) => {
   test.skip(!hasRealData, 'needs the real card data');
+  test.slow();
   await openApp(page, own.url);
   const field = page.getByLabel('Search cards');
   const results = page.getByTestId('card-results');

@@ -2,12 +2,15 @@ import type {Page} from '@playwright/test';
 import {PHONE} from '../../test/support/browser';
 import {PASSWORD} from '../../test/sync/apiClient';
 import {button, expect, test as base} from './fixtures';
+import {pace} from './pacing';
 
 /** `otherPage` is a second device: a browser profile of its own. */
 export const test = base.extend<{otherPage: Page}>({
   otherPage: async ({browser, baseURL}, provide) => {
     const context = await browser.newContext({...PHONE, baseURL});
-    await provide(await context.newPage());
+    const page = await context.newPage();
+    await pace(page);
+    await provide(page);
     await context.close();
   },
 });

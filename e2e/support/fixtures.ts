@@ -1,7 +1,7 @@
 import {test as base, expect, type Locator, type Page} from '@playwright/test';
 import {hasRealData, type Cards} from '../../test/support/catalogues';
 import {startServer, type RunningServer} from '../../test/support/server';
-import {LAG_MS, lagBehind} from './lag';
+import {pace} from './pacing';
 
 export {expect};
 
@@ -23,12 +23,13 @@ export const test = base.extend<{quietConsole: void}, {cards: Cards; server: Run
     {scope: 'worker'},
   ],
   baseURL: ({server}, provide) => provide(server.url),
+  page: async ({page}, provide) => {
+    await pace(page);
+    await provide(page);
+  },
   quietConsole: [
     async ({context, cards}, provide, info) => {
       info.skip(cards === 'real' && !hasRealData, 'needs the real card data');
-      if (LAG_MS > 0) {
-        await context.addInitScript(lagBehind, LAG_MS);
-      }
       const errors: string[] = [];
       context.on('weberror', error => errors.push(String(error.error())));
       context.on('console', message => {
