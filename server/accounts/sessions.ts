@@ -11,9 +11,9 @@ const IDLE_LIFE_MS = 365 * DAY_MS;
 
 declare module 'fastify' {
   interface FastifyRequest {
-    /** Set only on routes behind `requireSession`, as is `pulledTo`. */
+    /** Set only on routes behind `requireSession`, as is `reached`. */
     userId: string;
-    pulledTo: number;
+    reached: number;
   }
 }
 
@@ -36,30 +36,30 @@ export const startSession = async (store: Store, userId: string): Promise<Grant>
     .values({
       token_hash: digestOf(token),
       user_id: userId,
-      pulled_to: 0,
+      reached: 0,
       expires_at: Date.now() + IDLE_LIFE_MS,
     })
     .execute();
   return {token, userId};
 };
 
-export const notePulledTo = async (
+export const noteReached = async (
   store: Store,
   request: FastifyRequest,
   position: number,
 ): Promise<void> => {
   await store
     .updateTable('sessions')
-    .set({pulled_to: position})
+    .set({reached: position})
     .where('token_hash', '=', tokenHashOf(request.headers.authorization))
-    .where('pulled_to', '<', position)
+    .where('reached', '<', position)
     .execute();
 };
 
 /** Puts every route of this plugin behind a bearer token, checked before the body is read. */
 export const requireSession = (app: FastifyInstance, store: Store): void => {
   app.decorateRequest('userId', '');
-  app.decorateRequest('pulledTo', 0);
+  app.decorateRequest('reached', 0);
   app.addHook('onRoute', route => {
     route.schema = {...route.schema, security: [{session: []}]};
   });
@@ -68,7 +68,7 @@ export const requireSession = (app: FastifyInstance, store: Store): void => {
     const tokenHash = tokenHashOf(request.headers.authorization);
     const session = await store
       .selectFrom('sessions')
-      .select(['user_id', 'pulled_to', 'expires_at'])
+      .select(['user_id', 'reached', 'expires_at'])
       .where('token_hash', '=', tokenHash)
       .where('expires_at', '>', now)
       .executeTakeFirst();
@@ -83,7 +83,7 @@ export const requireSession = (app: FastifyInstance, store: Store): void => {
         .execute();
     }
     request.userId = session.user_id;
-    request.pulledTo = session.pulled_to;
+    request.reached = session.reached;
     reply.header('cache-control', 'no-store');
   });
 };

@@ -14,7 +14,7 @@ const STEPS: Record<string, string[]> = {
     'CREATE INDEX identities_by_user ON identities (user_id)',
     'CREATE INDEX identities_by_email ON identities (verified_email)',
     `CREATE TABLE sessions (
-       token_hash TEXT PRIMARY KEY, ${OWNER}, pulled_to BIGINT NOT NULL,
+       token_hash TEXT PRIMARY KEY, ${OWNER}, reached BIGINT NOT NULL,
        expires_at BIGINT NOT NULL)`,
     'CREATE INDEX sessions_by_user ON sessions (user_id)',
     `CREATE TABLE reset_codes (

@@ -13,8 +13,8 @@ export interface Tables {
     verified_email: string | null;
     password_hash: string | null;
   };
-  /** `pulled_to` is the furthest position that a pull has given this session. */
-  sessions: {token_hash: string; user_id: string; pulled_to: number; expires_at: number};
+  /** `reached` is the furthest position that a push or a pull has given this session. */
+  sessions: {token_hash: string; user_id: string; reached: number; expires_at: number};
   reset_codes: {user_id: string; code_hash: string; attempts: number; expires_at: number};
   /** A sign-in that is with the provider. `challenge` is the app's; `verifier` is ours. */
   provider_flows: {

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {lookupKeyOf, pageOf, type Held, type RecordSource} from '../../src/domain/sync/ledger';
 import {mergePush} from '../../src/domain/sync/merge';
-import type {Kind, PullReply, Rejection} from '../../src/domain/sync/wire';
+import type {Kind, PullQuery, PullReply, Rejection} from '../../src/domain/sync/wire';
 import {signedOut} from '../accounts/sessions';
 import type {Store, Tables} from '../store/tables';
 
@@ -51,7 +51,7 @@ export const pushRecords = (
   userId: string,
   pushed: readonly unknown[],
   recordLimit: number,
-): Promise<Rejection[]> =>
+): Promise<{rejected: Rejection[]; position: number}> =>
   store.transaction().execute(async tx => {
     // This write locks the account until the commit, so positions become visible in their order.
     const user = await tx
@@ -91,26 +91,26 @@ export const pushRecords = (
       .set({position: account.position, record_count: account.recordCount})
       .where('id', '=', userId)
       .execute();
-    return rejected;
+    return {rejected, position: account.position};
   });
 
 /** One statement gives the rows and the cursor, so no write can fall between them. */
 export const pullRecords = async (
   store: Store,
   userId: string,
-  since: number,
+  query: PullQuery,
 ): Promise<PullReply> => {
   const rows = await store
     .selectFrom('records')
     .select(['kind', 'id', 'body', 'position'])
     .where('user_id', '=', userId)
-    .where('position', '>', since)
+    .where('position', '>', query.since)
     .orderBy('position')
     .limit(PULL_PAGE_SIZE + 1)
     .execute();
   return pageOf(
     rows.map(row => ({record: heldIn(row), position: row.position})),
-    since,
+    query,
     PULL_PAGE_SIZE,
   );
 };

@@ -9,17 +9,17 @@ import {
   pushReplySchema,
   pushSchema,
 } from '../../src/domain/sync/wire';
-import {notePulledTo} from '../accounts/sessions';
+import {noteReached} from '../accounts/sessions';
 import {ApiError, type ApiRoutes} from '../api';
 import {pullRecords, pushRecords} from './records';
 
 export const syncRoutes: ApiRoutes = async (app, {store, settings}) => {
-  app.addHook('preHandler', async ({headers, pulledTo}) => {
+  app.addHook('preHandler', async ({headers, reached}) => {
     const cursor = headers[CURSOR_HEADER];
-    if (typeof cursor === 'string' && Date.parse(cursor) > pulledTo) {
+    if (typeof cursor === 'string' && Date.parse(cursor) > reached) {
       throw new ApiError(
         CURSOR_UNKNOWN,
-        'This session was not given that cursor. Pull from the start.',
+        'This session was not given that cursor. Push and pull everything again.',
       );
     }
   });
@@ -37,9 +37,17 @@ export const syncRoutes: ApiRoutes = async (app, {store, settings}) => {
         response: {200: pushReplySchema},
       },
     },
-    async ({userId, body}) => ({
-      rejected: await pushRecords(store, userId, body.records, settings.ACCOUNT_RECORD_LIMIT),
-    }),
+    async (request, reply) => {
+      const {rejected, position} = await pushRecords(
+        store,
+        request.userId,
+        request.body.records,
+        settings.ACCOUNT_RECORD_LIMIT,
+      );
+      await noteReached(store, request, position);
+      reply.header(CURSOR_HEADER, new Date(position).toISOString());
+      return {rejected};
+    },
   );
 
   app.get(
@@ -54,9 +62,9 @@ export const syncRoutes: ApiRoutes = async (app, {store, settings}) => {
       },
     },
     async request => {
-      const page = await pullRecords(store, request.userId, request.query.since);
+      const page = await pullRecords(store, request.userId, request.query);
       if (page.records.length > 0) {
-        await notePulledTo(store, request, Date.parse(page.lastPulledAt));
+        await noteReached(store, request, Date.parse(page.lastPulledAt));
       }
       return page;
     },

@@ -47,7 +47,7 @@ export const databaseOwnedBy = async (userId: string) => {
 export const deviceOn = async (client: AxiosInstance, grant: Grant) => {
   const db = await databaseOwnedBy(grant.userId);
   const parts = {db, transport: transportOver(client), session: () => grant};
-  return {db, sync: () => exchange(parts, grant)};
+  return {db, transport: parts.transport, sync: () => exchange(parts, grant)};
 };
 
 /** Without `row_key`, which is a device's own. */

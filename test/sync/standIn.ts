@@ -28,10 +28,10 @@ interface User extends Account {
 
 interface Session {
   user: User;
-  pulledTo: number;
+  reached: number;
 }
 
-type Answer = [status: number, body?: unknown];
+type Answer = [status: number, body?: unknown, headers?: Record<string, string>];
 
 const refusal = (status: number, message: string): Answer => [status, {message}];
 
@@ -80,11 +80,12 @@ export const createStandIn = ({now = Date.now, recordLimit = 1_000_000, pageSize
       return refusal(401, 'The email or password is wrong.');
     }
     const token = newId();
-    sessions.set(token, {user, pulledTo: 0});
+    sessions.set(token, {user, reached: 0});
     return [200, {token, userId: user.id}];
   };
 
-  const push = async (user: User, body: unknown): Promise<Answer> => {
+  const push = async (session: Session, body: unknown): Promise<Answer> => {
+    const {user} = session;
     const {rejected, writes, account} = await mergePush(
       pushSchema.parse(body).records,
       recordsOf(user),
@@ -95,16 +96,17 @@ export const createStandIn = ({now = Date.now, recordLimit = 1_000_000, pageSize
       user.writes.set(`${write.record.kind} ${write.record.id}`, write);
     }
     Object.assign(user, account);
-    return [200, {rejected}];
+    session.reached = account.position;
+    return [200, {rejected}, {[CURSOR_HEADER]: new Date(account.position).toISOString()}];
   };
 
-  const pull = (session: Session, query: unknown): Answer => {
-    const {since} = pullQuerySchema.parse(query);
-    const writes = [...session.user.writes.values()].filter(write => write.position > since);
+  const pull = (session: Session, params: unknown): Answer => {
+    const query = pullQuerySchema.parse(params);
+    const writes = [...session.user.writes.values()].filter(write => write.position > query.since);
     writes.sort((a, b) => a.position - b.position);
-    const page = pageOf(writes, since, pageSize);
+    const page = pageOf(writes, query, pageSize);
     if (writes.length > 0) {
-      session.pulledTo = Math.max(session.pulledTo, Date.parse(page.lastPulledAt));
+      session.reached = Math.max(session.reached, Date.parse(page.lastPulledAt));
     }
     return [200, page];
   };
@@ -160,15 +162,18 @@ export const createStandIn = ({now = Date.now, recordLimit = 1_000_000, pageSize
     if (!session || !users.has(session.user)) {
       return refusal(401, 'You are signed out. Sign in again.');
     }
-    if (Date.parse(String(config.headers[CURSOR_HEADER])) > session.pulledTo) {
+    if (Date.parse(String(config.headers[CURSOR_HEADER])) > session.reached) {
       return refusal(CURSOR_UNKNOWN, 'This session was not given that cursor.');
     }
     const {user} = session;
     switch (call) {
       case 'post /sync/push':
-        return push(user, body);
+        return push(session, body);
       case 'get /sync/pull':
-        return pull(session, {since: params?.since ?? undefined});
+        return pull(session, {
+          since: params?.since ?? undefined,
+          origins: params?.origins?.toString(),
+        });
       case 'post /auth/signout':
         sessions.delete(token);
         return [204];
@@ -194,11 +199,11 @@ export const createStandIn = ({now = Date.now, recordLimit = 1_000_000, pageSize
     turn = turn
       .then(() => (failWith ? refusal(failWith, 'The stand-in was told to fail.') : route(config)))
       .catch(error => refusal(error instanceof z.ZodError ? 400 : 500, String(error)));
-    const [status, body] = await turn;
+    const [status, body, headers = {}] = await turn;
     const response = {
       status,
       statusText: '',
-      headers: {},
+      headers,
       config,
       data: JSON.stringify(body) ?? '',
     };
@@ -208,5 +213,15 @@ export const createStandIn = ({now = Date.now, recordLimit = 1_000_000, pageSize
     return response;
   };
 
-  return Object.assign(controls, {client: axios.create({adapter})});
+  /** Gives a way to restore the records. A later session stays, as if its device signed in again. */
+  const backUp = () => {
+    const accounts = [...users].map(user => [user, {...user, writes: new Map(user.writes)}]);
+    const cursors = new Map([...sessions].map(([token, {reached}]) => [token, reached]));
+    return () => {
+      accounts.forEach(([user, saved]) => Object.assign(user!, saved));
+      sessions.forEach((session, token) => (session.reached = cursors.get(token) ?? 0));
+    };
+  };
+
+  return Object.assign(controls, {client: axios.create({adapter}), backUp});
 };

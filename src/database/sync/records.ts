@@ -1,14 +1,26 @@
 import {KINDS, type DataOf, type Kind, type WireRecord} from '../../domain/sync/wire';
 import type {Sql, Transaction} from '../connection';
-import {SYNCED_TABLES, UNCONFIRMED, type SyncedTable} from './tables';
+import {SYNCED_TABLES, type SyncedTable} from './tables';
 
-/** A place in the queue, which runs by kind and then by row. */
+const IS_SUM = "origin ->> 'base' IS NOT NULL";
+
+/** By kind. Sums follow the entries that they were made from, which a restored server needs first. */
+const STAGES = KINDS.flatMap((kind): {kind: Kind; where: string}[] =>
+  kind === 'collectionEntry'
+    ? [
+        {kind, where: `NOT (${IS_SUM})`},
+        {kind, where: IS_SUM},
+      ]
+    : [{kind, where: 'true'}],
+);
+
+/** A place in the queue, which runs by stage and then by row. */
 export interface QueuePlace {
-  kindIndex: number;
+  stage: number;
   rowId: number;
 }
 
-export const QUEUE_START: QueuePlace = {kindIndex: 0, rowId: 0};
+export const QUEUE_START: QueuePlace = {stage: 0, rowId: 0};
 
 export interface Batch {
   records: WireRecord[];
@@ -26,24 +38,32 @@ interface PendingRow {
   stamp: number;
   deleted: number;
   data: string;
+  origin: string | null;
 }
 
 export const readBatch = async (sql: Sql, from: QueuePlace): Promise<Batch> => {
   const batch: Batch = {records: [], next: from};
   let characters = 0;
-  for (let {kindIndex} = from; kindIndex < KINDS.length; kindIndex++) {
-    const kind = KINDS[kindIndex]!;
+  for (let {stage} = from; stage < STAGES.length; stage++) {
+    const {kind, where} = STAGES[stage]!;
     const {name, dataPairs} = SYNCED_TABLES[kind];
     const rows = await sql.all<PendingRow>(
-      `SELECT rowid AS rowId, id, updated_at AS stamp, deleted, json_object(${dataPairs}) AS data
-       FROM ${name} WHERE pending = 1 AND rowid > ? ORDER BY rowid LIMIT ?`,
-      [kindIndex === from.kindIndex ? from.rowId : 0, BATCH_RECORDS - batch.records.length],
+      `SELECT rowid AS rowId, id, updated_at AS stamp, deleted, json_object(${dataPairs}) AS data, origin
+       FROM ${name} WHERE pending = 1 AND ${where} AND rowid > ? ORDER BY rowid LIMIT ?`,
+      [stage === from.stage ? from.rowId : 0, BATCH_RECORDS - batch.records.length],
     );
-    for (const {rowId, id, stamp, deleted, data} of rows) {
+    for (const {rowId, id, stamp, deleted, data, origin} of rows) {
       const updatedAt = new Date(stamp).toISOString();
-      batch.records.push({kind, id, updatedAt, deleted: deleted === 1, data: JSON.parse(data)});
-      batch.next = {kindIndex, rowId};
-      characters += data.length;
+      batch.records.push({
+        kind,
+        id,
+        updatedAt,
+        deleted: deleted === 1,
+        data: JSON.parse(data),
+        origin: origin && JSON.parse(origin),
+      });
+      batch.next = {stage, rowId};
+      characters += data.length + (origin?.length ?? 0);
       if (characters >= BATCH_CHARACTERS || batch.records.length === BATCH_RECORDS) {
         return batch;
       }
@@ -71,34 +91,31 @@ export const acknowledge = async (tx: Transaction, sent: readonly WireRecord[]):
 
 const hasData = (record: WireRecord): boolean => Object.keys(record.data as object).length > 0;
 
-/** Whether a row gives way to a pulled version with this stamp. */
-const yieldsTo = (stamp: string): string =>
-  `(pending = 0 OR (pending = ${UNCONFIRMED} AND updated_at <= ${stamp}))`;
-
 const putKind = async <K extends Kind>(
   tx: Transaction,
   {name, columns}: SyncedTable<K>,
   records: readonly WireRecord[],
 ): Promise<boolean> => {
   const readers = Object.values(columns);
-  const names = ['pending', 'updated_at', 'deleted', ...Object.keys(columns)];
+  const names = ['pending', 'updated_at', 'deleted', 'origin', ...Object.keys(columns)];
   const pulled = names.map(column => `excluded.${column}`).join();
   const written = await tx.all(
     `INSERT INTO ${name} (id, ${names.join()})
      SELECT value ->> 0, ${names.map((_, index) => `value ->> ${index + 1}`).join()}
      FROM json_each(?) WHERE true
      ON CONFLICT (id) DO UPDATE SET (${names.join()}) = (${pulled})
-       WHERE ${yieldsTo('excluded.updated_at')} AND (${names.join()}) <> (${pulled})
+       WHERE pending = 0 AND (${names.join()}) IS NOT (${pulled})
      RETURNING 1`,
     [
       JSON.stringify(
         records
           .filter(hasData)
-          .map(({id, updatedAt, deleted, data}) => [
+          .map(({id, updatedAt, deleted, data, origin}) => [
             id,
             0,
             Date.parse(updatedAt),
             Number(deleted),
+            origin ?? null,
             ...readers.map(read => read(data as DataOf<K>)),
           ]),
       ),
@@ -107,9 +124,8 @@ const putKind = async <K extends Kind>(
   let changed = written.length > 0;
   for (const {id, updatedAt} of records.filter(record => !hasData(record))) {
     const deleted = await tx.first(
-      `UPDATE ${name} SET deleted = 1, pending = 0, updated_at = ?
-       WHERE id = ? AND ${yieldsTo('?')} RETURNING 1`,
-      [Date.parse(updatedAt), id, Date.parse(updatedAt)],
+      `UPDATE ${name} SET deleted = 1, updated_at = ? WHERE id = ? AND pending = 0 RETURNING 1`,
+      [Date.parse(updatedAt), id],
     );
     changed ||= deleted !== null;
   }

@@ -1,15 +1,15 @@
 import type {Sql, Transaction} from '../connection';
-import {SYNCED_TABLE_NAMES, UNCONFIRMED} from './tables';
+import {SYNCED_TABLE_NAMES} from './tables';
 
 export interface SyncState {
   /** The account that this device's records belong to, or null if they never left it. */
   ownerId: string | null;
   lastPulledAt: string | null;
+  /** The latest position that the server has given, after a pull or a push. */
+  reached: string | null;
   /** When a sync last finished, by this device's clock. */
   syncedAt: number | null;
   pendingCount: number;
-  /** 1 from `startRecheck` until `endRecheck`. */
-  rechecking: number;
 }
 
 export interface LocalTally {
@@ -26,7 +26,7 @@ const PENDING_COUNT = SYNCED_TABLE_NAMES.map(
 export const readSyncState = async (sql: Sql): Promise<SyncState> =>
   (await sql.first<SyncState>(
     `SELECT owner_id AS ownerId, last_pulled_at AS lastPulledAt, synced_at AS syncedAt,
-            rechecking, ${PENDING_COUNT} AS pendingCount
+            reached, ${PENDING_COUNT} AS pendingCount
      FROM sync_state`,
   ))!;
 
@@ -38,43 +38,43 @@ export const readLocalTally = async (sql: Sql): Promise<LocalTally> =>
             (SELECT count(*) FROM wishlists WHERE NOT deleted) AS wishlists`,
   ))!;
 
-export const saveCursor = (tx: Transaction, lastPulledAt: string, isLast: boolean): Promise<void> =>
-  tx.run('UPDATE sync_state SET last_pulled_at = ?, synced_at = coalesce(?, synced_at)', [
+/** Positions are ISO 8601 in UTC, so the later is the greater as text. */
+export const saveReached = (tx: Transaction, position: string | null): Promise<void> =>
+  tx.run("UPDATE sync_state SET reached = ? WHERE coalesce(reached, '') < ?", [position, position]);
+
+export const saveCursor = async (
+  tx: Transaction,
+  lastPulledAt: string,
+  isLast: boolean,
+): Promise<void> => {
+  await saveReached(tx, lastPulledAt);
+  await tx.run('UPDATE sync_state SET last_pulled_at = ?, synced_at = coalesce(?, synced_at)', [
     lastPulledAt,
     isLast ? tx.now : null,
   ]);
-
-/** The server may have lost records. No row counts as synced until a pull from the start shows it. */
-export const startRecheck = async (tx: Transaction): Promise<void> => {
-  for (const table of SYNCED_TABLE_NAMES) {
-    await tx.run(`UPDATE ${table} SET pending = ${UNCONFIRMED} WHERE pending = 0`);
-  }
-  await tx.run('UPDATE sync_state SET rechecking = 1, last_pulled_at = NULL');
 };
 
-/** Queues the rows that the server turned out to lack, or to hold in an older version. */
-export const endRecheck = async (tx: Transaction): Promise<void> => {
+/** Queues every row and forgets the cursor, for a server that may lack any of them. */
+export const startOver = async (tx: Transaction): Promise<void> => {
   for (const table of SYNCED_TABLE_NAMES) {
-    await tx.run(`UPDATE ${table} SET pending = 1 WHERE pending = ${UNCONFIRMED}`);
+    await tx.run(`UPDATE ${table} SET pending = 1 WHERE pending = 0`);
   }
-  await tx.run('UPDATE sync_state SET rechecking = 0');
+  await tx.run('UPDATE sync_state SET last_pulled_at = NULL, reached = NULL');
 };
 
 /**
  * Gives the device to another account, or to none. Records that are kept are all queued for it.
- * Deletions are not: they were made in the previous account, and must not reach this one.
+ * Deletions and origins are not: they were made in the previous account, and must not reach this one.
  */
 export const changeOwner = async (
   tx: Transaction,
   ownerId: string | null,
   records: 'merge' | 'discard',
 ): Promise<void> => {
-  await endRecheck(tx);
   for (const table of SYNCED_TABLE_NAMES) {
     await tx.run(`DELETE FROM ${table} ${records === 'merge' ? 'WHERE deleted' : ''}`);
-    await tx.run(`UPDATE ${table} SET pending = 1 WHERE pending = 0`);
+    await tx.run(`UPDATE ${table} SET origin = NULL WHERE origin IS NOT NULL`);
   }
-  await tx.run('UPDATE sync_state SET owner_id = ?, last_pulled_at = NULL, synced_at = NULL', [
-    ownerId,
-  ]);
+  await startOver(tx);
+  await tx.run('UPDATE sync_state SET owner_id = ?, synced_at = NULL', [ownerId]);
 };

@@ -2,9 +2,6 @@ import {tagKey} from '../../domain/records';
 import type {DataOf, Kind} from '../../domain/sync/wire';
 import type {SqlValue} from '../connection';
 
-/** A row's `pending` is 0 if synced, 1 if queued, and this while a recheck has yet to pull it. */
-export const UNCONFIRMED = 2;
-
 /** How one kind of record lies in its table. */
 export interface SyncedTable<K extends Kind> {
   name: string;

@@ -1,5 +1,5 @@
 import {tagKey} from '../records';
-import type {Kind, PullReply, Version, WireRecord} from './wire';
+import type {EntryData, Kind, Origin, PullQuery, PullReply, Version, WireRecord} from './wire';
 
 /**
  * What the server keeps for an id: the newest version that a device wrote, and how other devices
@@ -16,6 +16,8 @@ export interface Held<K extends Kind = Kind> extends Version<K> {
   wildStamps: number[];
   /** Copies of an entry that were also removed under another id, and so do not come back with it. */
   forfeited: number;
+  /** What the server put in an entry that it made. Those copies came from other entries. */
+  base: EntryData | null;
 }
 
 /** `position` rises with each write to an account. Devices know it as `lastPulledAt`. */
@@ -62,7 +64,10 @@ export const lookupKeyOf = (record: Held): string | null =>
   record.deleted || record.mergedInto !== null ? null : keyOf(record);
 
 // Field by field: adding keys after a spread is slow enough in V8 to show in a first sync.
-const heldFrom = <K extends Kind>({kind, id, updatedAt, deleted, data}: Version<K>): Held<K> => ({
+const heldFrom = <K extends Kind>(
+  {kind, id, updatedAt, deleted, data}: Version<K>,
+  base: Held['base'],
+): Held<K> => ({
   kind,
   id,
   updatedAt,
@@ -73,6 +78,7 @@ const heldFrom = <K extends Kind>({kind, id, updatedAt, deleted, data}: Version<
   orphaned: false,
   wildStamps: [],
   forfeited: 0,
+  base,
 });
 
 export const asPulled = (record: Held): WireRecord => ({
@@ -83,11 +89,30 @@ export const asPulled = (record: Held): WireRecord => ({
   data: record.data ?? {},
 });
 
+const withOrigin = (record: Held): WireRecord => {
+  const pulled = asPulled(record);
+  const {updatedAt, deleted, mergedInto, base} = record;
+  if (record.shownAt !== updatedAt || pulled.deleted !== deleted || base) {
+    pulled.origin = {
+      shownAt: pulled.updatedAt,
+      updatedAt: new Date(updatedAt).toISOString(),
+      deleted,
+      mergedInto,
+      base,
+    } satisfies Origin;
+  }
+  return pulled;
+};
+
 /** A pull's reply, from the writes after `since`, in order: at least one more than a page of them. */
-export const pageOf = (writes: readonly Write[], since: number, size: number): PullReply => {
+export const pageOf = (
+  writes: readonly Write[],
+  {since, origins}: PullQuery,
+  size: number,
+): PullReply => {
   const page = writes.slice(0, size);
   return {
-    records: page.map(({record}) => asPulled(record)),
+    records: page.map(({record}) => (origins ? withOrigin(record) : asPulled(record))),
     lastPulledAt: new Date(page[page.length - 1]?.position ?? since).toISOString(),
     more: writes.length > page.length,
   };
@@ -153,10 +178,10 @@ export class Ledger {
     );
   }
 
-  add<K extends Kind>(version: Version<K>): Held<K> {
-    const record = heldFrom(version);
+  add<K extends Kind>(version: Version<K>, base: Held['base'] = null): Held<K> {
+    const record = heldFrom(version, base);
     this.known.set(slotOf(record.kind, record.id), record);
-    this.growth += weightOf(record.data);
+    this.growth += weightOf(record.data) + (base ? weightOf(base) - 1 : 0);
     this.resend(record);
     return record;
   }
@@ -169,9 +194,12 @@ export class Ledger {
     this.resend(record);
   }
 
-  /** A change of the server's own. A device's next edit still counts as newer than the record. */
+  /**
+   * A change of the server's own. A device's next edit still counts as newer than the record. A
+   * slow clock stamps that edit 1 ms later, so 2 ms keep it apart from the record sent back.
+   */
   amend<K extends Kind>(record: Held<K>, change: Partial<Held<K>>): void {
-    Object.assign(record, change, {shownAt: record.shownAt + 1});
+    Object.assign(record, change, {shownAt: record.shownAt + 2});
     this.resend(record);
   }
 

@@ -9,9 +9,9 @@ import {
   type RecordSource,
   type Write,
 } from './ledger';
-import {dropForfeited, editMergedEntry, joinEqualEntries} from './mergeEntries';
-import {editMergedTag, joinEqualTags, withCurrentTags} from './mergeTags';
-import {KINDS, readPushed, type Kind, type Rejection, type Version} from './wire';
+import {dropForfeited, editMergedEntry, joinEqualEntries, recallSum} from './mergeEntries';
+import {editMergedTag, joinEqualTags, rejoinTag, withCurrentTags} from './mergeTags';
+import {KINDS, readPushed, type Kind, type Pushed, type Rejection, type Version} from './wire';
 
 /** A clock set to the wrong day keeps its stamps. One further ahead gets the server's time. */
 const STAMP_LEAD_LIMIT_MS = 48 * 3_600_000;
@@ -66,24 +66,42 @@ const takeNewer = async (
   }
 };
 
+const isUnedited = ({origin, updatedAt}: Pushed): boolean =>
+  Date.parse(origin?.shownAt ?? '') === updatedAt;
+
+/** A record that comes back as it was pulled stands for the version that a device last wrote. */
+const asWritten = (sent: Pushed): Version =>
+  sent.origin && isUnedited(sent)
+    ? {...sent, updatedAt: Date.parse(sent.origin.updatedAt), deleted: sent.origin.deleted}
+    : sent;
+
 const takeVersion = async (
   ledger: Ledger,
-  sent: Version,
+  sent: Pushed,
   {now, newId}: PushContext,
 ): Promise<void> => {
-  const held = await ledger.get(sent.kind, sent.id);
-  if (held?.wildStamps.includes(sent.updatedAt)) {
+  const version = {...asWritten(sent)};
+  const stamp = version.updatedAt;
+  let held = await ledger.get(sent.kind, sent.id);
+  if (held && sent.origin === undefined && isShownAs(held, sent)) {
+    // Sent back as it was pulled. Taken for a deletion, a joined entry would leave its sum.
+    return;
+  }
+  if (held?.wildStamps.includes(stamp)) {
     return ledger.resend(held);
   }
-  const isWild = sent.updatedAt > now + STAMP_LEAD_LIMIT_MS;
-  const version: Version = {
-    ...sent,
-    updatedAt: isWild ? Math.max(now, (held?.shownAt ?? 0) + 1) : sent.updatedAt,
-    data:
-      isKind(sent, 'collectionEntry') && sent.data
-        ? await withCurrentTags(ledger, sent.data)
-        : sent.data,
-  };
+  const isWild = stamp > now + STAMP_LEAD_LIMIT_MS;
+  if (isWild) {
+    version.updatedAt = Math.max(now, (held?.shownAt ?? 0) + 1);
+  }
+  if (isKind(version, 'collectionEntry') && version.data) {
+    version.data = await withCurrentTags(ledger, version.data);
+    if (!held && sent.origin?.base) {
+      const data = await withCurrentTags(ledger, sent.origin.base);
+      const made = {...version, updatedAt: version.updatedAt - 1, deleted: false, data};
+      held = await recallSum(ledger, made, newId);
+    }
+  }
   if (held && compareVersions(version, held) > 0) {
     await takeNewer(ledger, held, version, newId);
   } else if (held && !isShownAs(held, sent)) {
@@ -92,7 +110,7 @@ const takeVersion = async (
   }
   const record = held ?? ledger.add(version);
   if (isWild) {
-    record.wildStamps = [sent.updatedAt, ...record.wildStamps].slice(0, WILD_STAMPS_KEPT);
+    record.wildStamps = [stamp, ...record.wildStamps].slice(0, WILD_STAMPS_KEPT);
   }
 };
 
@@ -162,6 +180,9 @@ export const mergePush = async (
     }
   }
 
+  for (const tag of versions.filter(sent => sent.kind === 'tag' && isUnedited(sent))) {
+    await rejoinTag(ledger, tag.id, tag.origin!);
+  }
   // Only now, or two tags that exchange names in one push would be joined on the way.
   for (const equal of await equalSets(ledger, 'tag')) {
     await joinEqualTags(ledger, equal);

@@ -50,15 +50,15 @@ const succeed = (
   id: string,
 ): Entry => {
   const like = entries[0]!.data!;
-  const heir = ledger.add({
-    kind: 'collectionEntry',
-    id,
-    updatedAt: Math.max(...entries.map(entry => entry.shownAt)),
-    deleted: groups.length === 0,
-    data: groups.length === 0 ? like : entryHolding(like, groups),
-  });
-  heir.forfeited = heir.deleted ? like.quantity : 0;
+  const base = groups.length === 0 ? null : entryHolding(like, groups);
+  const updatedAt = Math.max(...entries.map(entry => entry.shownAt));
+  // First, so that devices keep sums, and send them back, in the order in which they were made.
   entries.forEach(entry => ledger.amend(entry, {mergedInto: id}));
+  const heir = ledger.add(
+    {kind: 'collectionEntry', id, updatedAt, deleted: !base, data: base ?? like},
+    base,
+  );
+  heir.forfeited = heir.deleted ? like.quantity : 0;
   return heir;
 };
 
@@ -74,13 +74,14 @@ const forfeit = (ledger: Ledger, entry: Entry, heir: Entry, copies: number): voi
 };
 
 /** Takes its forfeited copies from an entry that has come back, or has left a sum. */
-export const dropForfeited = (ledger: Ledger, entry: Entry, newId: () => string): void => {
+export const dropForfeited = (ledger: Ledger, entry: Entry, newId: () => string): Entry => {
   if (entry.forfeited > 0 && isShown(entry)) {
     const {groups, quantity} = entry.data!;
     const dropped = Math.min(entry.forfeited, quantity);
     entry.forfeited -= dropped;
-    succeed(ledger, [entry], exchangeCopies(groups, anyCopies(dropped), []), newId());
+    return succeed(ledger, [entry], exchangeCopies(groups, anyCopies(dropped), []), newId());
   }
+  return entry;
 };
 
 /** Takes a newer version of an entry that has been merged, and carries its change to the sum. */
@@ -115,7 +116,7 @@ export const editMergedEntry = async (
   if (heir.deleted) {
     // The sum was deleted without these further copies. It is left as it is, for Undo.
     const rest = {...version, id: newId(), data: entryHolding(version.data!, groups)};
-    entry.mergedInto = ledger.add(rest).id;
+    entry.mergedInto = ledger.add(rest, rest.data).id;
   } else {
     succeed(ledger, [heir], groups, newId());
   }
@@ -126,7 +127,7 @@ export const joinEqualEntries = (
   ledger: Ledger,
   equal: readonly Entry[],
   newId: () => string,
-): void => {
+): Entry[] => {
   const piles: {entries: Entry[]; copies: number}[] = [];
   for (const entry of equal) {
     const {quantity} = entry.data!;
@@ -138,8 +139,32 @@ export const joinEqualEntries = (
       piles.push({entries: [entry], copies: quantity});
     }
   }
-  for (const {entries} of piles.filter(pile => pile.entries.length > 1)) {
+  return piles.map(({entries}) => {
     const groups = entries.flatMap(entry => entry.data!.groups);
-    succeed(ledger, entries, groups, newId());
+    return entries.length > 1 ? succeed(ledger, entries, groups, newId()) : entries[0]!;
+  });
+};
+
+/**
+ * Takes back a sum that was lost in a restore, as it was made. Devices send back its parts too, so
+ * it adds nothing: it counts as merged into them, and only its edits are carried over.
+ */
+export const recallSum = async (
+  ledger: Ledger,
+  made: Version<'collectionEntry'>,
+  newId: () => string,
+): Promise<Entry> => {
+  const key = keyOf(made)!;
+  const equal = (await ledger.byKey('collectionEntry', [key])).get(key)!;
+  const parts = equal.map(entry => dropForfeited(ledger, entry, newId)).filter(isShown);
+  const [fullest] = joinEqualEntries(ledger, parts, newId).sort(
+    (a, b) => b.data!.quantity - a.data!.quantity,
+  );
+  const sum = ledger.add(made, made.data);
+  if (fullest) {
+    ledger.amend(sum, {mergedInto: fullest.id});
+  } else {
+    succeed(ledger, [sum], [], newId());
   }
+  return sum;
 };

@@ -1,6 +1,6 @@
 import {withTagsReplaced} from '../tagGroups';
-import type {Held, Ledger} from './ledger';
-import {entryHolding, type EntryData, type Version} from './wire';
+import {isShown, type Held, type Ledger} from './ledger';
+import {entryHolding, type EntryData, type Origin, type Version} from './wire';
 
 type Tag = Held<'tag'>;
 
@@ -41,6 +41,18 @@ export const joinEqualTags = async (
     ledger.amend(tag, {mergedInto: kept!.id});
     for (const entry of await ledger.entriesTagged(tag.id)) {
       ledger.amend(entry, {data: await withCurrentTags(ledger, entry.data!)});
+    }
+  }
+};
+
+/** Repeats a join that was lost in a restore: the other tag may have been renamed or deleted since. */
+export const rejoinTag = async (ledger: Ledger, id: string, origin: Origin): Promise<void> => {
+  const tag = await ledger.get('tag', id);
+  const other = origin.mergedInto && (await ledger.get('tag', origin.mergedInto));
+  if (tag && other && isShown(tag) && tag.updatedAt === Date.parse(origin.updatedAt)) {
+    const kept = await ledger.heirOf(other);
+    if (kept !== tag) {
+      await joinEqualTags(ledger, [kept, tag]);
     }
   }
 };

@@ -50,14 +50,16 @@ export interface EntryData {
   groups: TagGroup[];
 }
 
+const tagsIn = (groups: readonly Pick<TagGroup, 'tagIds'>[]): string[] =>
+  [...new Set(groups.flatMap(group => group.tagIds))].sort();
+
 /** An entry of the same card, condition and foil that holds these copies. */
 export const entryHolding = (
   {cardId, condition, foil}: Pick<EntryData, 'cardId' | 'condition' | 'foil'>,
   copies: readonly TagGroup[],
 ): EntryData => {
   const groups = mergeGroups(copies);
-  const tagIds = [...new Set(groups.flatMap(group => group.tagIds))].sort();
-  return {cardId, quantity: copiesIn(groups), condition, foil, tagIds, groups};
+  return {cardId, quantity: copiesIn(groups), condition, foil, tagIds: tagsIn(groups), groups};
 };
 
 const DATA_SCHEMAS = {
@@ -68,17 +70,22 @@ const DATA_SCHEMAS = {
       quantity: copiesSchema(ENTRY_COPY_LIMIT),
       condition: z.enum(CONDITIONS),
       foil: z.boolean(),
-      tagIds: z.array(idSchema).default([]),
+      tagIds: z.array(idSchema).nullish(),
       groups: z
         .array(z.object({tagIds: z.array(idSchema), copies: copiesSchema(ENTRY_COPY_LIMIT)}))
-        .optional(),
+        .nullish(),
     })
     .refine(
       ({groups, quantity}) => !groups || copiesIn(groups) === quantity,
-      'The groups must add up to the quantity.',
+      'The groups must add up to the quantity, or be left out.',
+    )
+    .refine(
+      ({groups, tagIds}) =>
+        !groups || !tagIds || String(tagsIn(groups)) === String(tagsIn([{tagIds}])),
+      'The groups must carry the tags in tagIds and no others, or be left out.',
     )
     .transform(entry =>
-      entryHolding(entry, entry.groups ?? [{tagIds: entry.tagIds, copies: entry.quantity}]),
+      entryHolding(entry, entry.groups ?? [{tagIds: entry.tagIds ?? [], copies: entry.quantity}]),
     ),
   deck: z.object({name: deckNameSchema, format: wordSchema}),
   deckCard: z.object({
@@ -103,6 +110,12 @@ const stampSchema = z.iso.datetime({
   error: 'A time has seconds and a zone, as in 2026-03-01T10:00:00Z or 2026-03-01T12:00:00+02:00.',
 });
 
+/** In UTC, the year 0 can fall back into one that takes a sign, which no pull could carry. */
+const pushedStampSchema = stampSchema.refine(
+  stamp => !stamp.startsWith('0000'),
+  'A time is in the year 1 or later.',
+);
+
 const envelopeSchema = z.object({
   kind: z.enum(KINDS),
   id: idSchema,
@@ -110,8 +123,29 @@ const envelopeSchema = z.object({
   deleted: z.boolean(),
 });
 
+/**
+ * What in a record is the server's doing and no user's. A device keeps it and sends it back, so that
+ * a server restored from a backup can tell a join that it has forgotten from a user's edits.
+ */
+const originSchema = z.object({
+  /** The `updatedAt` that came with it. A record with any other has been edited since. */
+  shownAt: stampSchema,
+  /** As a device last wrote them. */
+  updatedAt: pushedStampSchema,
+  deleted: z.boolean(),
+  mergedInto: idSchema.nullable(),
+  base: DATA_SCHEMAS.collectionEntry.nullable(),
+});
+export type Origin = z.output<typeof originSchema>;
+
+/** `origin` is null for a record that came with none, and left out by clients that keep none. */
+const pushedSchema = envelopeSchema.extend({
+  updatedAt: pushedStampSchema,
+  origin: originSchema.nullish(),
+});
+
 /** `data` is empty only for a deletion of a record that the server never saw. */
-const wireRecordSchema = envelopeSchema.extend({data: z.unknown()});
+const wireRecordSchema = envelopeSchema.extend({data: z.unknown(), origin: z.unknown().optional()});
 export type WireRecord = z.output<typeof wireRecordSchema>;
 
 /** Each record is checked on its own, by `readPushed`, so that a bad one blocks no other. */
@@ -131,11 +165,14 @@ export const pullQuerySchema = z.object({
     )
     .optional()
     .transform(since => (since ? Date.parse(since) : 0)),
+  origins: z.stringbool().default(false),
 });
+export type PullQuery = z.output<typeof pullQuerySchema>;
 
 /**
- * On a push or a pull, the `lastPulledAt` that the device has reached. If this session was never
- * given it, the answer is `CURSOR_UNKNOWN`: the server may have been restored from a backup.
+ * On a push's reply, the position that the account has reached. On a request, the latest such
+ * position or `lastPulledAt` that the device was given. If this session was never given it, the
+ * answer is `CURSOR_UNKNOWN`: the server may have been restored from a backup.
  */
 export const CURSOR_HEADER = 'sync-cursor';
 export const CURSOR_UNKNOWN = 409;
@@ -163,13 +200,15 @@ export interface Version<K extends Kind = Kind> {
   data: DataOf<K> | null;
 }
 
+export type Pushed = Version & Pick<z.output<typeof pushedSchema>, 'origin'>;
+
 const reasonFor = ({issues: [issue]}: z.ZodError): string =>
   issue!.path.length > 0 ? `${issue!.path.join('.')}: ${issue!.message}` : issue!.message;
 
 /** A pushed record, checked and in its one canonical form, or why it cannot be kept. */
-export const readPushed = (raw: unknown): Version | Rejection => {
+export const readPushed = (raw: unknown): Pushed | Rejection => {
   const {id, data: rawData} = Object(raw) as {id?: unknown; data?: unknown};
-  const envelope = envelopeSchema.safeParse(raw);
+  const envelope = pushedSchema.safeParse(raw);
   if (!envelope.success) {
     return {id: typeof id === 'string' ? id : '', reason: reasonFor(envelope.error)};
   }
@@ -180,7 +219,7 @@ export const readPushed = (raw: unknown): Version | Rejection => {
   }
   // A deletion needs no contents, and must work on a record whose contents were refused.
   if (head.deleted) {
-    return head;
+    return {...head, origin: null};
   }
   return {
     id: head.id,

@@ -1,10 +1,10 @@
 import type {Database, Sql, Transaction} from '../../database/connection';
 import {acknowledge, putPulled, QUEUE_START, readBatch} from '../../database/sync/records';
 import {
-  endRecheck,
   readSyncState,
   saveCursor,
-  startRecheck,
+  saveReached,
+  startOver,
   type SyncState,
 } from '../../database/sync/state';
 import type {Grant} from '../../domain/accounts';
@@ -46,25 +46,29 @@ export const exchange = async (
   const pushAll = async (): Promise<Rejection[]> => {
     const rejections: Rejection[] = [];
     for (let place = QUEUE_START; ;) {
-      const {lastPulledAt, records, next} = await db.read(async sql => ({
+      const {reached, records, next} = await db.read(async sql => ({
         ...(await confirmOwner(sql)),
         ...(await readBatch(sql, place)),
       }));
       if (records.length === 0) {
         return rejections;
       }
-      const {rejected} = await transport.push(token, lastPulledAt, records);
+      const {rejected, position} = await transport.push(token, reached, records);
       const refused = new Set(rejected.map(({id}) => id));
       const accepted = records.filter(({id}) => !refused.has(id));
-      await asOwner(tx => acknowledge(tx, accepted));
+      await asOwner(async tx => {
+        await acknowledge(tx, accepted);
+        await saveReached(tx, position);
+      });
       rejections.push(...rejected);
       place = next;
     }
   };
 
   const pullAll = async (): Promise<void> => {
-    for (let since = (await db.read(confirmOwner)).lastPulledAt; ;) {
-      const {records, lastPulledAt, more} = await transport.pull(token, since);
+    for (;;) {
+      const {reached, lastPulledAt: since} = await db.read(confirmOwner);
+      const {records, lastPulledAt, more} = await transport.pull(token, reached, since);
       const changed = await asOwner(async tx => {
         await saveCursor(tx, lastPulledAt, !more);
         return putPulled(tx, records);
@@ -76,16 +80,10 @@ export const exchange = async (
       if (!more) {
         return;
       }
-      since = lastPulledAt;
     }
   };
 
   const run = async (): Promise<Rejection[]> => {
-    // Before the push, or a queued sum would be added to the very entries that it replaced.
-    if ((await db.read(confirmOwner)).rechecking) {
-      await pullAll();
-      await asOwner(endRecheck);
-    }
     const rejections = await pushAll();
     await pullAll();
     return rejections;
@@ -95,7 +93,7 @@ export const exchange = async (
     if (!isCursorUnknown(error)) {
       throw error;
     }
-    await asOwner(startRecheck);
+    await asOwner(startOver);
     return run();
   });
 };

@@ -4,6 +4,7 @@ import {messageOf} from '../../domain/errors';
 import {
   CURSOR_HEADER,
   CURSOR_UNKNOWN,
+  cursorHeadersSchema,
   pullReplySchema,
   pushReplySchema,
   type PullReply,
@@ -13,10 +14,13 @@ import {
 
 const PAGE_TIMEOUT_MS = 60_000;
 
+/** `position` is the account's, once it has taken the push. */
+type Receipt = PushReply & {position: string | null};
+
 /** The token is passed each time, so that one account's rows never leave under another's. */
 export interface SyncTransport {
-  push(token: string, since: string | null, records: readonly WireRecord[]): Promise<PushReply>;
-  pull(token: string, since: string | null): Promise<PullReply>;
+  push(token: string, reached: string | null, records: readonly WireRecord[]): Promise<Receipt>;
+  pull(token: string, reached: string | null, since: string | null): Promise<PullReply>;
 }
 
 export const bearing = (token: string): {headers: {Authorization: string}} => ({
@@ -27,20 +31,21 @@ export const bearing = (token: string): {headers: {Authorization: string}} => ({
 export const transportOver = (client: AxiosInstance): SyncTransport => {
   const asUser = (
     token: string,
-    since: string | null,
+    reached: string | null,
   ): Pick<AxiosRequestConfig, 'headers' | 'timeout'> => ({
-    headers: {...bearing(token).headers, [CURSOR_HEADER]: since},
+    headers: {...bearing(token).headers, [CURSOR_HEADER]: reached},
     timeout: PAGE_TIMEOUT_MS,
   });
   return {
-    push: async (token, since, records) =>
-      pushReplySchema.parse(
-        (await client.post('/sync/push', {records}, asUser(token, since))).data,
-      ),
-    pull: async (token, since) =>
-      pullReplySchema.parse(
-        (await client.get('/sync/pull', {...asUser(token, since), params: {since}})).data,
-      ),
+    push: async (token, reached, records) => {
+      const {data, headers} = await client.post('/sync/push', {records}, asUser(token, reached));
+      const {rejected} = pushReplySchema.parse(data);
+      return {rejected, position: cursorHeadersSchema.parse(headers)[CURSOR_HEADER] ?? null};
+    },
+    pull: async (token, reached, since) => {
+      const options = {...asUser(token, reached), params: {since, origins: true}};
+      return pullReplySchema.parse((await client.get('/sync/pull', options)).data);
+    },
   };
 };
 

@@ -38,6 +38,27 @@ export const mergingContract = (client: () => AxiosInstance) => {
       expect(await quantities()).toEqual([5]);
     });
 
+    it('holds the 5 when a client sends back all that it pulled', async () => {
+      await pushTwice(...(await user.pull()).records);
+      expect(await entries()).toEqual([sum]);
+    });
+
+    it("takes a part's deletion from a slow clock, stamped 1 ms after the part", async () => {
+      const updatedAt = new Date(Date.parse(first.updatedAt) + 1).toISOString();
+      await pushTwice({...first, updatedAt, deleted: true});
+      expect(await quantities()).toEqual([3]);
+    });
+
+    it('gives origins only to a client that asks', async () => {
+      expect((await user.pull()).records.filter(pulled => 'origin' in pulled)).toEqual([]);
+      const {records} = (await user.call('get', '/sync/pull', undefined, {origins: true})).data;
+      expect(records).toMatchObject([
+        {deleted: true, origin: {deleted: false, mergedInto: sum.id, base: null}},
+        {deleted: true, origin: {deleted: false, mergedInto: sum.id, base: null}},
+        {...sum, origin: {base: sum.data}},
+      ]);
+    });
+
     it('counts an edit from each device that has not heard of the merge', async () => {
       await pushTwice(edited(first, 1, {quantity: 4}), edited(second, 1, {quantity: 2}), first);
       expect(await quantities()).toEqual([6]);

@@ -42,6 +42,14 @@ export const recordContract = (client: () => AxiosInstance) => {
     });
   });
 
+  it('takes null for what an entry may leave out', async () => {
+    const entry = {cardId: 'c', quantity: 2, condition: 'NM', foil: false};
+    await user.push(record('collectionEntry', {...entry, tagIds: null, groups: null}));
+    expect(await user.live('collectionEntry')).toMatchObject([
+      {data: {...entry, tagIds: [], groups: [{tagIds: [], copies: 2}]}},
+    ]);
+  });
+
   it('pulls an old offline edit that is pushed late, and nothing after a repeat', async () => {
     await user.push(edited(deck, 500));
     const first = await user.pull();
@@ -127,12 +135,14 @@ export const recordContract = (client: () => AxiosInstance) => {
       record('collectionEntry', {...entry, quantity: 1000}),
       record('collectionEntry', {...entry, condition: 'Mint'}),
       record('collectionEntry', {...entry, groups: [{tagIds: [], copies: 1}]}),
+      record('collectionEntry', {...entry, tagIds: ['t'], groups: [{tagIds: [], copies: 2}]}),
       record('collectionEntry', {...entry, tagIds: manyTags}),
       record('tag', {name: 'x'.repeat(31), color: 'red'}),
       record('wishlist', {name: 'nul\u0000'}),
       record('spaceship', {}),
       {...deck, id: 'a\u0000b'},
       {...line, updatedAt: 'yesterday'},
+      {...line, updatedAt: '0000-01-01T00:00:00+02:00'},
     ];
     const rejected = await user.push(...bad, null, deck);
     expect(rejected.map(({id}) => id)).toEqual([...bad.map(({id}) => id), '']);
@@ -148,11 +158,10 @@ export const recordContract = (client: () => AxiosInstance) => {
   });
 
   it('takes a cursor header only from the session that was given the cursor', async () => {
-    await user.push(deck);
-    const {lastPulledAt} = await user.pull();
+    const {headers} = await user.call('post', '/sync/push', {records: [deck]});
     const statusesFor = async ({token}: User) => {
       const options = {
-        headers: {Authorization: `Bearer ${token}`, 'sync-cursor': lastPulledAt},
+        headers: {Authorization: `Bearer ${token}`, 'sync-cursor': headers['sync-cursor']},
         validateStatus: () => true,
       };
       const pushed = await client().post('/sync/push', {records: [line]}, options);

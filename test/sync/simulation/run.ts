@@ -36,15 +36,18 @@ const wipedDatabase = async (index: number, userId: string, now: () => number) =
   return db;
 };
 
-/** Three devices edit and sync one account over a bad network, which then mends. */
+/**
+ * Three devices edit and sync one account over a bad network, which then mends. With an odd seed,
+ * the server is also restored from backups.
+ */
 export const simulate = async (seed: number) => {
   const chance = chanceFrom(seed);
   const clock = manualClock(Date.UTC(2026, 0, 15));
-  const {client} = createStandIn({now: clock.now, pageSize: PAGE_SIZE});
+  const {client, backUp} = createStandIn({now: clock.now, pageSize: PAGE_SIZE});
   const user = await signIn(client);
   const server = transportOver(client);
   /** Every version that any device wrote. */
-  const written = new Map<string, WireRecord>();
+  const written: WireRecord[] = [];
   const seenIds = new Set<string>();
   /** The sums that the server made, as a device first saw each. */
   const madeByServer = new Map<string, Sent>();
@@ -70,7 +73,7 @@ export const simulate = async (seed: number) => {
     const db = await wipedDatabase(index, user.userId, () => clock.now() + skew);
     let session = await signIn(client, user.email);
     const boot = async () => {
-      // A new session makes the device check every row against the server's.
+      // A new session makes the device send every row again.
       const grant = (session = chance.below(2) ? session : await signIn(client, user.email));
       let isRunning = true;
       const transport: SyncTransport = {
@@ -104,15 +107,23 @@ export const simulate = async (seed: number) => {
   const devices = [await openDevice(0), await openDevice(1), await openDevice(2)];
 
   const edit = async ({db, editor}: (typeof devices)[number]) => {
+    const queue = async () => (await readBatch(db, QUEUE_START)).records;
+    // After a new session or a restore, the queue also holds what the device only pulled.
+    const before = new Set((await queue()).map(({id, updatedAt}) => id + updatedAt));
     await db
       .write(tx => chance.pick(EDITS)!(tx, editor))
       .catch(error => (error instanceof Refusal ? undefined : Promise.reject(error)));
-    for (const record of (await readBatch(db, QUEUE_START)).records) {
-      seenIds.add(record.id);
-      written.set(JSON.stringify(record), record);
+    for (const record of await queue()) {
+      if (!before.has(record.id + record.updatedAt)) {
+        seenIds.add(record.id);
+        written.push(record);
+      }
     }
   };
   const takePacket = () => packets.splice(chance.below(packets.length || 1), 1)[0];
+
+  let restore = backUp();
+  const mayRestore = seed % 2 === 1;
 
   for (let step = 0; step < STEPS; step++) {
     const device = chance.pick(devices)!;
@@ -126,6 +137,12 @@ export const simulate = async (seed: number) => {
       device.app = await device.boot();
     } else if (roll < 47) {
       takePacket()?.lose();
+    } else if (roll < 49) {
+      restore = backUp();
+    } else if (roll < 51 && mayRestore) {
+      packets.splice(0).forEach(packet => packet.lose());
+      restore();
+      await clock.advance(60_000);
     } else {
       for (let burst = 0; burst < 4; burst++) {
         await takePacket()?.arrive();
@@ -143,7 +160,7 @@ export const simulate = async (seed: number) => {
   }
 
   const outcome = {
-    written: [...written.values()] as Sent[],
+    written: written as Sent[],
     madeByServer,
     cloud: (await user.pull()).records,
     rows: await Promise.all(devices.map(({db}) => everyRow(db))),
