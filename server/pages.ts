@@ -30,6 +30,7 @@ const STYLE = new Markup(`
   small { display: block }
   table { width: 100%; border-spacing: 0; border-radius: 12px; background: var(--card) }
   th, td { padding: 12px; text-align: left; vertical-align: top }
+  td { overflow-wrap: anywhere }
   tbody td, tfoot th { border-top: 1px solid var(--line) }
   .figure { text-align: right; white-space: nowrap; font-variant-numeric: tabular-nums }`);
 

@@ -78,10 +78,15 @@ const rowOf = (item: Shared['items'][number]): Markup => {
   </tr>`;
 };
 
+const unpricedIn = (items: Shared['items']): string => {
+  const count = items.filter(item => item.unitCents === null).length;
+  return count > 0 ? ` · ${count} unpriced` : '';
+};
+
 const pageFor = ({name, copies, totalCents, pricesAsOf, items}: Shared): Markup =>
   page(
     name,
-    html`<p>Wishlist · ${countOf(copies, 'card')} · ${dollars(totalCents)}</p>
+    html`<p>Wishlist · ${countOf(copies, 'card')} · ${dollars(totalCents)}${unpricedIn(items)}</p>
       <table>
         <thead>
           <tr>

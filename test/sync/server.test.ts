@@ -58,12 +58,16 @@ describe('with no settings', () => {
     const user = await signIn(clientFor(server.url));
     const list = record('wishlist', {name: '</title><script>alert("&")</script>'});
     const item = {wishlistId: list.id, cardId: id, quantity: 3, foil: true};
-    await user.push(list, record('wishlistItem', item));
+    await user.push(
+      list,
+      record('wishlistItem', item),
+      record('wishlistItem', {...item, cardId: 'unknown'}),
+    );
     const {url} = (await user.call('post', `/wishlists/${list.id}/share`)).data;
 
     expect((await call('get', url)).data).toMatchObject({...list.data, totalCents: cents * 3});
     const page = await (await fetch(url, {headers: {accept: 'text/html'}})).text();
-    expect(page).toContain(dollars(cents * 3));
+    expect(page).toContain(`${dollars(cents * 3)} · 1 unpriced`);
     expect(page).toContain('&#60;script&#62;alert(&#34;&#38;&#34;)');
     expect(page).not.toContain('<script');
   });
