@@ -85,6 +85,12 @@ const load = async (
       `${countOf(pool.cards.size, sample ? 'invented sample card' : 'card')}, ` +
       `with prices of ${pricesAsOf}.`,
   ];
+  if (keeps && pool.printingCount < previous.printingCount) {
+    summary.push(
+      `The catalogue that it replaces had ${countOf(previous.printingCount, 'printing')}. ` +
+        'Apps that update will show the missing ones as unknown cards.',
+    );
+  }
   return {
     live,
     pricesAsOf,

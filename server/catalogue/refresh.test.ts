@@ -61,6 +61,11 @@ describe('a bad file is named, and the catalogue stays', () => {
   });
 });
 
+test('says when a card file holds fewer printings than the catalogue did', async () => {
+  expect(await shop.buildCards([bulkCard(1), bulkCard(2)])).not.toContain('replaces');
+  expect(await shop.buildCards([bulkCard(1)])).toContain('that it replaces had 2 printings');
+});
+
 test('rows that cannot be used are counted by cause', async () => {
   const said = await shop.buildCards([
     bulkCard(1),
