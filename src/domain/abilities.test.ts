@@ -42,6 +42,16 @@ test('loyalty costs leave the text of their abilities', () => {
   ]);
 });
 
+test('modes lose their bullet, and a level heads its abilities', () => {
+  expect(read('Choose one —\n• Draw.\nLEVEL 2-4\n3/3\nFlying\n{1}{W}: Level 2')).toMatchObject([
+    {text: 'Choose one —', isMode: false, isLevel: false},
+    {text: 'Draw.', isMode: true},
+    {text: 'LEVEL 2-4 · 3/3', isLevel: true},
+    {text: 'Flying', isLevel: false},
+    {text: '{1}{W}: Level 2', isLevel: true},
+  ]);
+});
+
 test('reminder text and ability words are italic', () => {
   const [{text, italics}] = read('Landfall — Draw. (Once (only) a turn.) Discard.', ['Landfall']);
   expect(italics.map(({start, end}) => text.slice(start, end))).toEqual([

@@ -6,12 +6,20 @@ import type {Stretch} from './textRuns';
 export interface Ability {
   /** "+1", "−X" or "0", taken off the front of `text`. */
   loyaltyCost?: string;
+  /** One of the modes to choose from; its bullet is taken off too. */
+  isMode: boolean;
+  /** Heads the abilities that a leveler or Class has from some level on. */
+  isLevel: boolean;
   text: string;
   italics: Stretch[];
   links: (Stretch & {term: RuleTerm})[];
 }
 
-const LOYALTY_COST = /^([+−-](?:\d+|X)|0): /;
+const LOYALTY_COST_OR_BULLET = /^(?:([+−-](?:\d+|X)|0): |• )/;
+
+/** A leveler's band has its power and toughness on the next line. */
+const BAND_AND_SIZE = /^(LEVEL \S+)\n(\S+\/\S+)$/gm;
+const LEVEL = /^LEVEL \d|: Level \d+$/;
 
 /** Reminder text is in brackets, and may hold one more pair. */
 const REMINDER = /\((?:[^()]|\([^()]*\))*\)/g;
@@ -19,10 +27,11 @@ const REMINDER = /\((?:[^()]|\([^()]*\))*\)/g;
 export const abilitiesOf = (face: Face, terms: readonly RuleTerm[]): Ability[] => {
   const names = [face.name, face.name.split(',')[0]!];
   return face.oracleText
+    .replace(BAND_AND_SIZE, '$1 · $2')
     .split('\n')
     .filter(Boolean)
     .map(line => {
-      const [prefix = '', loyaltyCost] = LOYALTY_COST.exec(line) ?? [];
+      const [prefix = '', loyaltyCost] = LOYALTY_COST_OR_BULLET.exec(line) ?? [];
       const text = line.slice(prefix.length);
       const reminders = [...text.matchAll(REMINDER)].map(({index, 0: reminder}) => ({
         start: index,
@@ -33,7 +42,14 @@ export const abilitiesOf = (face: Face, terms: readonly RuleTerm[]): Ability[] =
       const links = termsIn(outside, terms, names);
       const abilityWords = links.filter(({term}) => term.isAbilityWord);
       const italics = [...reminders, ...abilityWords].map(({start, end}) => ({start, end}));
-      return {loyaltyCost, text, italics, links};
+      return {
+        loyaltyCost,
+        isMode: prefix === '• ',
+        isLevel: LEVEL.test(text),
+        text,
+        italics,
+        links,
+      };
     });
 };
 

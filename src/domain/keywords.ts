@@ -146,10 +146,13 @@ export const termsOf = (
   const abilityWords = (/ability words are (.+)\./.exec(lowered(abilityWordRule))?.[1] ?? '')
     .split(/, (?:and )?/)
     .filter(word => word !== '' && text.includes(`${word} — `));
+  // Every form begins alike, which rules out most terms before their forms are spelt out.
+  const isUsed = (term: RuleTerm): boolean =>
+    text.includes(term.word.slice(0, 3)) && formsOf(term).some(form => text.includes(form));
   return [
     ...[...numbers].map(([word, number]) => ({word, number})),
     ...[...new Set([...keywords.map(lowered), ...landwalks, ...abilityWords])]
       .filter(word => !numbers.has(word))
       .flatMap(explain),
-  ].filter(term => !EVERYDAY.has(term.word) && formsOf(term).some(form => text.includes(form)));
+  ].filter(term => !EVERYDAY.has(term.word) && isUsed(term));
 };

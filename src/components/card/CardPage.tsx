@@ -18,7 +18,7 @@ interface Props {
 
 const CardPage = ({card, onPick}: Props) => {
   const page = useRef<ScrollView>(null);
-  const nameOffset = usePictureHeight() + 2 * space.xxl;
+  const nameOffset = usePictureHeight() + space.xxl;
   // What lies below the rules text is drawn just after the first paint, and does not hold it up.
   const isPainted = useDeferredValue(true, false);
 

@@ -45,9 +45,14 @@ const FaceText = ({face, abilities, flavorText, isNamed, onExplain}: Props) => {
           </View>
         )}
       </View>
-      {abilities.map(({loyaltyCost, text, italics, links}, index) => (
-        <View key={index} style={styles.line}>
+      {abilities.map(({loyaltyCost, isMode, isLevel, text, italics, links}, index) => (
+        <View key={index} style={[styles.line, (isLevel || !!loyaltyCost) && styles.band]}>
           {loyaltyCost && <LoyaltyCost cost={loyaltyCost} />}
+          {isMode && (
+            <AppText variant="rules" aria-hidden style={styles.bullet}>
+              •
+            </AppText>
+          )}
           <SymbolText
             variant="rules"
             text={text}
@@ -55,7 +60,7 @@ const FaceText = ({face, abilities, flavorText, isNamed, onExplain}: Props) => {
               ...italics.map(stretch => ({...stretch, italic: true})),
               ...links.map(({start, end, term}) => ({start, end, onPress: () => onExplain(term)})),
             ]}
-            style={styles.grow}
+            style={[styles.grow, isLevel && styles.level]}
           />
         </View>
       ))}
@@ -70,6 +75,9 @@ const useStyles = makeStyles(colors => ({
   ruled: {paddingTop: space.m, borderTopWidth: 1, borderTopColor: colors.border},
   line: {flexDirection: 'row', alignItems: 'center', gap: space.s},
   grow: {flex: 1},
+  band: {paddingTop: space.s, borderTopWidth: 1, borderTopColor: colors.divider},
+  level: {fontWeight: '600'},
+  bullet: {alignSelf: 'flex-start', marginLeft: space.xs},
   corner: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -20,7 +20,11 @@ const PricesPanel = ({card}: Props) => {
     <Panel
       title="Prices"
       icon="cash-multiple"
-      accessory={<AppText variant="caption">{`As of ${dayInWords(card.priceDate)}`}</AppText>}>
+      accessory={
+        <AppText
+          variant="caption"
+          style={styles.date}>{`As of ${dayInWords(card.priceDate)}`}</AppText>
+      }>
       <View style={styles.tiles}>
         {tiles.map(({finish, cents, tone}) => (
           <View
@@ -41,10 +45,12 @@ const PricesPanel = ({card}: Props) => {
 };
 
 const useStyles = makeStyles(colors => ({
+  // On a phone, unlike in a browser, a long date would squeeze the heading until its word broke.
+  date: {maxWidth: '48%', textAlign: 'right'},
   tiles: {flexDirection: 'row', flexWrap: 'wrap', gap: space.s},
   tile: {
     flexGrow: 1,
-    minWidth: '45%',
+    minWidth: '48%',
     alignItems: 'center',
     padding: space.s,
     borderRadius: radius.control,

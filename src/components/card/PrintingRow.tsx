@@ -24,7 +24,7 @@ const PrintingRow = ({printing, isChosen, owned = 0, onPick}: Props) => {
   const facts = [
     `${setCode.toUpperCase()} #${collectorNumber}`,
     sentenceCase(rarity),
-    releasedAt && dayInWords(releasedAt),
+    releasedAt && dayInWords(releasedAt).replace(/ /g, '\u00A0'),
     printing.digital && 'Digital',
   ].filter(Boolean);
   const foil = foilPriceCents !== null && `Foil ${dollars(foilPriceCents)}`;
