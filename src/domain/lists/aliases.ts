@@ -171,7 +171,7 @@ export const SECTIONS = meanings<Section>({
 });
 
 /** What a table's Board column can hold. */
-export const BOARDS = new Map([...SECTIONS, ...meanings<Section>({maybe: 'acquire'})]);
+export const BOARD_CELLS = new Map([...SECTIONS, ...meanings<Section>({maybe: 'acquire'})]);
 
 /** Forge's headings for what is kept beside a deck. Without brackets, they are cards or categories. */
 export const EXTRA_DECK_HEADING = /^\[(avatar|planes|schemes|conspiracy|dungeon)\]$/i;

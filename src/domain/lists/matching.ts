@@ -30,7 +30,7 @@ export interface Candidate {
   printingCount: number;
 }
 
-export const NO_MATCH: Match = {card: null, note: 'No card has this name.'};
+export const NO_MATCH: Match = {card: null, note: 'Not in the card database.'};
 const AMBIGUOUS: Match = {card: null, note: 'Several different cards have this name.'};
 
 const LONGEST_NAME = 300;

@@ -1,7 +1,7 @@
 import {Refusal} from '../errors';
 import type {Condition} from '../records';
 import {aliasKey, foilOf, gradeOf, hasHabit, isYes, mentionsFoil, NOT_OWNED} from './aliases';
-import {BOARDS, isOtherGame, sectionOfCategories, SECTIONS, type Section} from './aliases';
+import {BOARD_CELLS, isOtherGame, sectionOfCategories, SECTIONS, type Section} from './aliases';
 import {quantityOf, remembered, splitTags, unguarded} from './cells';
 import {SKIP_REASONS, type ImportTarget, type ListRow, type UnreadCells} from './rows';
 import {hasCounts, type TableHeader} from './tableHeader';
@@ -51,7 +51,7 @@ export const rowReader = (
   const readYes = remembered(isYes);
   const readTags = remembered(splitTags);
   const readSection = remembered(cell => SECTIONS.get(aliasKey(cell)));
-  const readBoard = remembered(cell => BOARDS.get(aliasKey(cell)));
+  const readBoard = remembered(cell => BOARD_CELLS.get(aliasKey(cell)));
   const readOtherGame = remembered(isOtherGame);
   const readCategory = remembered(sectionOfCategories);
   const readOwnership = remembered(cell => NOT_OWNED.get(aliasKey(cell)));
