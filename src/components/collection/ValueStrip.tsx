@@ -17,7 +17,11 @@ const ValueStrip = ({totals, isFiltered, children}: Props) => (
   <View testID="collection-summary" style={styles.strip}>
     <View style={styles.line}>
       <View style={styles.value}>
-        <AppText variant="pageTitle" testID="collection-value">
+        <AppText
+          variant="pageTitle"
+          testID="collection-value"
+          numberOfLines={1}
+          adjustsFontSizeToFit>
           {dollars(totals.cents)}
         </AppText>
         <AppText variant="secondary">{isFiltered ? 'shown' : 'total value'}</AppText>
