@@ -4,8 +4,8 @@ import IconButton from '../IconButton';
 import MenuRow from '../MenuRow';
 import Sheet from '../Sheet';
 import TabHeader from '../TabHeader';
-import ExportSheet from '../transfer/ExportSheet';
 import {useSheet} from '../useSheet';
+import CollectionExportSheet from './CollectionExportSheet';
 
 interface Props {
   isEmpty: boolean;
@@ -55,7 +55,7 @@ const CollectionHeader = ({isEmpty}: Props) => {
           />
         </Sheet>
       )}
-      {open === 'export' && <ExportSheet source={{kind: 'collection'}} onClosed={handleClosed} />}
+      {open === 'export' && <CollectionExportSheet onClosed={handleClosed} />}
     </>
   );
 };

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useState, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import type {ExportSource} from '../../database/transfer/exportLists';
 import {listAsFile, writeList, type ExportFormat} from '../../domain/lists/writeList';
@@ -29,16 +29,18 @@ const PURPOSES: Record<ExportSource['kind'], Record<ExportFormat, string>> = {
   collection: {
     text: 'One card a line, with foils but without conditions or tags.',
     arena: "Arena's layout, without foils, conditions or tags.",
-    csv: 'A full backup with conditions and tags, also for spreadsheets and other apps.',
+    csv: 'With conditions and tags, for a backup, spreadsheets and other apps.',
   },
 };
 
 interface Props {
   source: ExportSource;
   onClosed: () => void;
+  /** Above the formats. */
+  children?: ReactNode;
 }
 
-const ExportSheet = ({source, onClosed}: Props) => {
+const ExportSheet = ({source, onClosed, children}: Props) => {
   const sheet = useSheet();
   const [format, setFormat] = useState<ExportFormat>(source.kind === 'deck' ? 'text' : 'csv');
   const [isSending, setIsSending] = useState(false);
@@ -88,12 +90,13 @@ const ExportSheet = ({source, onClosed}: Props) => {
           />
         </>
       }>
+      {children}
       <Segmented label="Export format" options={FORMATS} value={format} onChange={setFormat} />
       <AppText variant="secondary" style={styles.purpose}>
         {PURPOSES[source.kind][format]}
       </AppText>
       {error && <Notice tone="danger" text={error.message} />}
-      {list && copies === 0 && <Notice text="There is nothing to export yet. Add cards first." />}
+      {list && copies === 0 && <Notice text="There are no cards to export." />}
       {unknown > 0 && format !== 'csv' && (
         <Notice
           tone="warning"

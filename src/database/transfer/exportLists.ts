@@ -1,9 +1,13 @@
+import type {CollectionFilter} from '../../domain/collection';
 import {Refusal} from '../../domain/errors';
 import type {ExportList, ExportRow} from '../../domain/lists/writeList';
 import {joinCard} from '../catalogue/fragments';
+import {bound, fragment, type Fragment} from '../collection/fragment';
+import {scopeOf, type Scope} from '../collection/scope';
 import type {Sql} from '../connection';
 
-export type ExportSource = {kind: 'collection'} | {kind: 'deck'; deckId: string};
+export type ExportSource =
+  {kind: 'collection'; filter?: CollectionFilter} | {kind: 'deck'; deckId: string};
 
 // Built as one JSON text, which reaches JavaScript far faster than thousands of rows do.
 const rowsAsJson = (ownFields: string, order: string): string => `
@@ -16,7 +20,7 @@ const rowsAsJson = (ownFields: string, order: string): string => `
 
 const BY_CARD = 'c.card_key NULLS LAST, p.printing_key, card_id';
 
-const COLLECTION = `
+const shownGroups = (scope: Scope): Fragment => fragment`
   SELECT ${rowsAsJson(
     `'quantity', g.value ->> 'copies', 'board', 'main', 'condition', e.condition,
      'foil', json(iif(e.foil, 'true', 'false')),
@@ -25,24 +29,26 @@ const COLLECTION = `
                    JOIN tags t ON t.id = used.value AND t.deleted = 0))`,
     `${BY_CARD}, e.foil, e.condition, g.key`,
   )}
-  FROM entries e CROSS JOIN json_each(e.tag_groups) g ${joinCard('e.card_id')}
-  WHERE e.deleted = 0`;
+  FROM ${scope.shown} e CROSS JOIN json_each(e.tag_groups) g ${joinCard('e.card_id')}
+  WHERE e.copies = e.quantity
+     OR g.key IN (SELECT value FROM json_each(${scope.positionsIn('e.tag_groups')}))`;
 
-const DECK = `
+const deckLines = (deckId: string): Fragment => fragment`
   SELECT ${rowsAsJson(
     `'quantity', l.quantity, 'board', l.board, 'condition', 'NM', 'foil', json('false'),
      'tags', json_array()`,
     `l.board, ${BY_CARD}`,
   )}
   FROM deck_lines l ${joinCard('l.card_id')}
-  WHERE l.deck_id = ? AND l.deleted = 0`;
+  WHERE l.deck_id = ${bound(deckId)} AND l.deleted = 0`;
 
 export const readExportList = async (sql: Sql, source: ExportSource): Promise<ExportList> => {
-  const readRows = async (statement: string, params: string[]): Promise<ExportRow[]> =>
-    JSON.parse((await sql.first<{json: string}>(statement, params))!.json);
+  const readRows = async ({text, params}: Fragment): Promise<ExportRow[]> =>
+    JSON.parse((await sql.first<{json: string}>(text, params))!.json);
 
   if (source.kind === 'collection') {
-    return {kind: 'collection', title: 'Collection', rows: await readRows(COLLECTION, [])};
+    const scope = await scopeOf(sql, source.filter ?? {});
+    return {kind: 'collection', title: 'Collection', rows: await readRows(shownGroups(scope))};
   }
   const deck = await sql.first<{name: string}>(
     'SELECT name FROM decks WHERE id = ? AND deleted = 0',
@@ -51,5 +57,5 @@ export const readExportList = async (sql: Sql, source: ExportSource): Promise<Ex
   if (!deck) {
     throw new Refusal('This deck has been deleted.');
   }
-  return {kind: 'deck', title: deck.name, rows: await readRows(DECK, [source.deckId])};
+  return {kind: 'deck', title: deck.name, rows: await readRows(deckLines(source.deckId))};
 };

@@ -7,6 +7,8 @@ import Papa from 'papaparse';
 import {catalogueFileIn} from '../../../server/locations';
 import {openNodeDatabase} from '../../../server/nodeDriver';
 import {CLI} from '../../../test/support/catalogues';
+import {byTags, own} from '../../../test/support/collection';
+import type {CollectionFilter} from '../../domain/collection';
 import {corrected} from '../../domain/lists/corrections';
 import {reviewLines} from '../../domain/lists/review';
 import {SKIP_REASONS, type ImportTarget} from '../../domain/lists/rows';
@@ -292,6 +294,26 @@ describe('export, then import', () => {
         'About\nName Tides/2\n\nDeck\n4 Dûn Scout (FST) 4\n1 Ebb // Flow (FST) 3\n\n' +
         'Sideboard\n2 A-Ember Bolt (TWO) 7\n',
     });
+  });
+
+  test('a filter exports only the copies that it shows', async () => {
+    await own(
+      db,
+      {cardId: idOf(0), quantity: 2, tagNames: ['Binder']},
+      {cardId: idOf(0), quantity: 3, tagNames: ['Trade', 'Signed']},
+      {cardId: idOf(4), tagNames: ['Trade']},
+      {cardId: UNKNOWN_ID},
+    );
+    const exported = async (filter: CollectionFilter) =>
+      (await readExportList(db, {kind: 'collection', filter})).rows.map(
+        row => `${row.quantity} ${row.name} ${row.tags}`,
+      );
+    expect(await exported(byTags('anyOf', 'Trade'))).toEqual([
+      '3 Ember Bolt Signed,Trade',
+      '1 Pride Cub Trade',
+    ]);
+    expect(await exported({text: 'bolt -tag:trade'})).toEqual(['2 Ember Bolt Binder']);
+    expect(await exported({untagged: true})).toEqual(['1 null ']);
   });
 
   test('text merges what it cannot tell apart, and leaves out what was deleted', async () => {
