@@ -51,7 +51,7 @@ export const pushRecords = (
   userId: string,
   pushed: readonly unknown[],
   recordLimit: number,
-): Promise<{rejected: Rejection[]; position: number}> =>
+): Promise<Rejection[]> =>
   store.transaction().execute(async tx => {
     // This write locks the account until the commit, so positions become visible in their order.
     const user = await tx
@@ -91,7 +91,7 @@ export const pushRecords = (
       .set({position: account.position, record_count: account.recordCount})
       .where('id', '=', userId)
       .execute();
-    return {rejected, position: account.position};
+    return rejected;
   });
 
 /** One statement gives the rows and the cursor, so no write can fall between them. */
@@ -114,3 +114,7 @@ export const pullRecords = async (
     PULL_PAGE_SIZE,
   );
 };
+
+export const positionOf = async (store: Store, userId: string): Promise<number> =>
+  (await store.selectFrom('users').select('position').where('id', '=', userId).executeTakeFirst())
+    ?.position ?? 0;

@@ -11,7 +11,7 @@ import {
 } from '../../src/domain/sync/wire';
 import {noteReached} from '../accounts/sessions';
 import {ApiError, type ApiRoutes} from '../api';
-import {pullRecords, pushRecords} from './records';
+import {positionOf, pullRecords, pushRecords} from './records';
 
 export const syncRoutes: ApiRoutes = async (app, {store, settings}) => {
   app.addHook('preHandler', async ({headers, reached}) => {
@@ -22,6 +22,19 @@ export const syncRoutes: ApiRoutes = async (app, {store, settings}) => {
         'This session was not given that cursor. Push and pull everything again.',
       );
     }
+  });
+
+  // Not the page's cursor: a page passes over records that were written again later, and a restore
+  // would put them back behind it.
+  app.addHook('preSerialization', async (request, reply, payload) => {
+    if (reply.statusCode === 200) {
+      const position = await positionOf(store, request.userId);
+      if (position > request.reached) {
+        await noteReached(store, request, position);
+      }
+      reply.header(CURSOR_HEADER, new Date(position).toISOString());
+    }
+    return payload;
   });
 
   app.post(
@@ -37,17 +50,9 @@ export const syncRoutes: ApiRoutes = async (app, {store, settings}) => {
         response: {200: pushReplySchema},
       },
     },
-    async (request, reply) => {
-      const {rejected, position} = await pushRecords(
-        store,
-        request.userId,
-        request.body.records,
-        settings.ACCOUNT_RECORD_LIMIT,
-      );
-      await noteReached(store, request, position);
-      reply.header(CURSOR_HEADER, new Date(position).toISOString());
-      return {rejected};
-    },
+    async ({userId, body}) => ({
+      rejected: await pushRecords(store, userId, body.records, settings.ACCOUNT_RECORD_LIMIT),
+    }),
   );
 
   app.get(
@@ -61,12 +66,6 @@ export const syncRoutes: ApiRoutes = async (app, {store, settings}) => {
         response: {200: pullReplySchema},
       },
     },
-    async request => {
-      const page = await pullRecords(store, request.userId, request.query);
-      if (page.records.length > 0) {
-        await noteReached(store, request, Date.parse(page.lastPulledAt));
-      }
-      return page;
-    },
+    ({userId, query}) => pullRecords(store, userId, query),
   );
 };

@@ -35,6 +35,11 @@ type Answer = [status: number, body?: unknown, headers?: Record<string, string>]
 
 const refusal = (status: number, message: string): Answer => [status, {message}];
 
+const withPosition = (session: Session, body: unknown): Answer => {
+  session.reached = session.user.position;
+  return [200, body, {[CURSOR_HEADER]: new Date(session.reached).toISOString()}];
+};
+
 const copyOf = <Value>(value: Value): Value => JSON.parse(JSON.stringify(value));
 
 const recordsOf = (user: User): RecordSource => {
@@ -96,19 +101,14 @@ export const createStandIn = ({now = Date.now, recordLimit = 1_000_000, pageSize
       user.writes.set(`${write.record.kind} ${write.record.id}`, write);
     }
     Object.assign(user, account);
-    session.reached = account.position;
-    return [200, {rejected}, {[CURSOR_HEADER]: new Date(account.position).toISOString()}];
+    return withPosition(session, {rejected});
   };
 
   const pull = (session: Session, params: unknown): Answer => {
     const query = pullQuerySchema.parse(params);
     const writes = [...session.user.writes.values()].filter(write => write.position > query.since);
     writes.sort((a, b) => a.position - b.position);
-    const page = pageOf(writes, query, pageSize);
-    if (writes.length > 0) {
-      session.reached = Math.max(session.reached, Date.parse(page.lastPulledAt));
-    }
-    return [200, page];
+    return withPosition(session, pageOf(writes, query, pageSize));
   };
 
   const liveWishlist = async (user: User, id: string) =>
@@ -215,10 +215,14 @@ export const createStandIn = ({now = Date.now, recordLimit = 1_000_000, pageSize
 
   /** Gives a way to restore the records. A later session stays, as if its device signed in again. */
   const backUp = () => {
-    const accounts = [...users].map(user => [user, {...user, writes: new Map(user.writes)}]);
+    const accounts = [...users].map(
+      user => [user, {...user, writes: new Map(user.writes)}] as const,
+    );
     const cursors = new Map([...sessions].map(([token, {reached}]) => [token, reached]));
     return () => {
-      accounts.forEach(([user, saved]) => Object.assign(user!, saved));
+      accounts.forEach(([user, saved]) =>
+        Object.assign(user, saved, {writes: new Map(saved.writes)}),
+      );
       sessions.forEach((session, token) => (session.reached = cursors.get(token) ?? 0));
     };
   };

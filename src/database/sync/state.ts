@@ -42,17 +42,11 @@ export const readLocalTally = async (sql: Sql): Promise<LocalTally> =>
 export const saveReached = (tx: Transaction, position: string | null): Promise<void> =>
   tx.run("UPDATE sync_state SET reached = ? WHERE coalesce(reached, '') < ?", [position, position]);
 
-export const saveCursor = async (
-  tx: Transaction,
-  lastPulledAt: string,
-  isLast: boolean,
-): Promise<void> => {
-  await saveReached(tx, lastPulledAt);
-  await tx.run('UPDATE sync_state SET last_pulled_at = ?, synced_at = coalesce(?, synced_at)', [
+export const saveCursor = (tx: Transaction, lastPulledAt: string, isLast: boolean): Promise<void> =>
+  tx.run('UPDATE sync_state SET last_pulled_at = ?, synced_at = coalesce(?, synced_at)', [
     lastPulledAt,
     isLast ? tx.now : null,
   ]);
-};
 
 /** Queues every row and forgets the cursor, for a server that may lack any of them. */
 export const startOver = async (tx: Transaction): Promise<void> => {

@@ -89,20 +89,23 @@ export const asPulled = (record: Held): WireRecord => ({
   data: record.data ?? {},
 });
 
-const withOrigin = (record: Held): WireRecord => {
-  const pulled = asPulled(record);
-  const {updatedAt, deleted, mergedInto, base} = record;
-  if (record.shownAt !== updatedAt || pulled.deleted !== deleted || base) {
-    pulled.origin = {
-      shownAt: pulled.updatedAt,
-      updatedAt: new Date(updatedAt).toISOString(),
-      deleted,
-      mergedInto,
-      base,
-    } satisfies Origin;
+/** None for a record that a device wrote, and that is shown as it was written. */
+export const originOf = (record: Held): Origin | undefined => {
+  const {shownAt, updatedAt, deleted, mergedInto, base} = record;
+  if (shownAt === updatedAt && isShown(record) !== deleted && !base) {
+    return undefined;
   }
-  return pulled;
+  return {
+    shownAt: new Date(shownAt).toISOString(),
+    updatedAt: new Date(updatedAt).toISOString(),
+    deleted,
+    mergedInto,
+    base,
+  };
 };
+
+const withOrigin = (record: Held): WireRecord =>
+  Object.assign(asPulled(record), {origin: originOf(record)});
 
 /** A pull's reply, from the writes after `since`, in order: at least one more than a page of them. */
 export const pageOf = (

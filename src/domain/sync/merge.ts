@@ -4,6 +4,7 @@ import {
   isShown,
   Ledger,
   lookupKeyOf,
+  originOf,
   weightOf,
   type Held,
   type RecordSource,
@@ -46,10 +47,11 @@ const compareVersions = (a: Version, b: Version): number => {
   return Number(first > second) - Number(first < second);
 };
 
-const isShownAs = (held: Held, {updatedAt, deleted, data}: Version): boolean =>
+const isShownAs = (held: Held, {updatedAt, deleted, data, origin}: Pushed): boolean =>
   held.shownAt === updatedAt &&
   isShown(held) !== deleted &&
-  JSON.stringify(held.data) === JSON.stringify(data);
+  JSON.stringify(held.data) === JSON.stringify(data) &&
+  (origin === undefined || JSON.stringify(originOf(held) ?? null) === JSON.stringify(origin));
 
 const takeNewer = async (
   ledger: Ledger,

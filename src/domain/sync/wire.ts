@@ -170,9 +170,9 @@ export const pullQuerySchema = z.object({
 export type PullQuery = z.output<typeof pullQuerySchema>;
 
 /**
- * On a push's reply, the position that the account has reached. On a request, the latest such
- * position or `lastPulledAt` that the device was given. If this session was never given it, the
- * answer is `CURSOR_UNKNOWN`: the server may have been restored from a backup.
+ * On the reply to a push or a pull, the position that the account has reached. On a request, the
+ * latest that the device was given. If this session was never given it, the answer is
+ * `CURSOR_UNKNOWN`: the server may have been restored from a backup.
  */
 export const CURSOR_HEADER = 'sync-cursor';
 export const CURSOR_UNKNOWN = 409;

@@ -68,8 +68,9 @@ export const exchange = async (
   const pullAll = async (): Promise<void> => {
     for (;;) {
       const {reached, lastPulledAt: since} = await db.read(confirmOwner);
-      const {records, lastPulledAt, more} = await transport.pull(token, reached, since);
+      const {records, lastPulledAt, more, position} = await transport.pull(token, reached, since);
       const changed = await asOwner(async tx => {
+        await saveReached(tx, position);
         await saveCursor(tx, lastPulledAt, !more);
         return putPulled(tx, records);
       });

@@ -1,5 +1,5 @@
-import {isAxiosError, type AxiosInstance, type AxiosRequestConfig} from 'axios';
-import {ZodError} from 'zod';
+import {isAxiosError, type AxiosInstance, type AxiosRequestConfig, type AxiosResponse} from 'axios';
+import {ZodError, type ZodType} from 'zod';
 import {messageOf} from '../../domain/errors';
 import {
   CURSOR_HEADER,
@@ -14,13 +14,17 @@ import {
 
 const PAGE_TIMEOUT_MS = 60_000;
 
-/** `position` is the account's, once it has taken the push. */
-type Receipt = PushReply & {position: string | null};
+/** `position` is how far the account had come when the server answered. */
+type Positioned<Reply> = Reply & {position: string | null};
 
 /** The token is passed each time, so that one account's rows never leave under another's. */
 export interface SyncTransport {
-  push(token: string, reached: string | null, records: readonly WireRecord[]): Promise<Receipt>;
-  pull(token: string, reached: string | null, since: string | null): Promise<PullReply>;
+  push(
+    token: string,
+    reached: string | null,
+    records: readonly WireRecord[],
+  ): Promise<Positioned<PushReply>>;
+  pull(token: string, reached: string | null, since: string | null): Promise<Positioned<PullReply>>;
 }
 
 export const bearing = (token: string): {headers: {Authorization: string}} => ({
@@ -28,6 +32,14 @@ export const bearing = (token: string): {headers: {Authorization: string}} => ({
 });
 
 /** Replies are checked: a hotel's login page that answers 200 must not empty the queue. */
+const checked = <Reply>(
+  schema: ZodType<Reply>,
+  {data, headers}: AxiosResponse,
+): Positioned<Reply> => ({
+  ...schema.parse(data),
+  position: cursorHeadersSchema.parse(headers)[CURSOR_HEADER] ?? null,
+});
+
 export const transportOver = (client: AxiosInstance): SyncTransport => {
   const asUser = (
     token: string,
@@ -37,14 +49,11 @@ export const transportOver = (client: AxiosInstance): SyncTransport => {
     timeout: PAGE_TIMEOUT_MS,
   });
   return {
-    push: async (token, reached, records) => {
-      const {data, headers} = await client.post('/sync/push', {records}, asUser(token, reached));
-      const {rejected} = pushReplySchema.parse(data);
-      return {rejected, position: cursorHeadersSchema.parse(headers)[CURSOR_HEADER] ?? null};
-    },
+    push: async (token, reached, records) =>
+      checked(pushReplySchema, await client.post('/sync/push', {records}, asUser(token, reached))),
     pull: async (token, reached, since) => {
       const options = {...asUser(token, reached), params: {since, origins: true}};
-      return pullReplySchema.parse((await client.get('/sync/pull', options)).data);
+      return checked(pullReplySchema, await client.get('/sync/pull', options));
     },
   };
 };

@@ -59,6 +59,18 @@ export const mergingContract = (client: () => AxiosInstance) => {
       ]);
     });
 
+    it('sends its own origin to a device that made the same edit as another', async () => {
+      const pull = async (since?: string) =>
+        (await user.call('get', '/sync/pull', undefined, {origins: true, since})).data;
+      const edit = requantified((await pull()).records.at(-1), 1, 4);
+      await user.push(edit);
+      const {lastPulledAt} = await pull();
+      await user.push(edit);
+      expect((await pull(lastPulledAt)).records).toMatchObject([
+        {origin: {shownAt: edit.updatedAt}},
+      ]);
+    });
+
     it('counts an edit from each device that has not heard of the merge', async () => {
       await pushTwice(edited(first, 1, {quantity: 4}), edited(second, 1, {quantity: 2}), first);
       expect(await quantities()).toEqual([6]);

@@ -183,7 +183,9 @@ export const recordContract = (client: () => AxiosInstance) => {
     expect(await user.push(...lists)).toEqual([
       {id: lists.at(-1)!.id, reason: 'An account holds at most 5,000 records.'},
     ]);
-    expect((await user.call('get', '/sync/pull')).data.more).toBe(true);
+    const {data, headers} = await user.call('get', '/sync/pull');
+    // The header is the account's position, which lies past this page.
+    expect([data.more, headers['sync-cursor']]).toEqual([true, (await user.pull()).lastPulledAt]);
     expect((await user.pull()).records).toEqual(lists.slice(0, -1));
     expect(await user.push({...lists[0]!, updatedAt: at(1), deleted: true})).toEqual([]);
   });
