@@ -30,7 +30,6 @@ const checkRow = (page: Page) => button(page, /^Check for update/);
 
 test('real cards replace sample ones by themselves, while searches go on', async ({page, own}) => {
   test.skip(!hasRealData, 'needs the real card data');
-  test.slow();
   await openApp(page, own.url);
   const field = page.getByLabel('Search cards');
   const results = page.getByTestId('card-results');
@@ -40,11 +39,13 @@ test('real cards replace sample ones by themselves, while searches go on', async
   fs.copyFileSync(catalogueOf('real'), `${file}.next`);
   fs.renameSync(`${file}.next`, file);
 
-  // Every round needs answers from whichever catalogue is in place at that moment.
+  // No text repeats, so no answer is a remembered one: each comes from the catalogue in place.
+  let round = 100;
   do {
-    await field.fill('zzzzqqqq');
+    round += 1;
+    await field.fill(`zzzzqqqq${round}`);
     await expect(topResult).toBeHidden();
-    await field.fill('flying');
+    await field.fill(`flying mv<${round}`);
     await expect(topResult).toContainText(/flying/i);
   } while (!/\d,\d{3}/.test(await results.getByTestId('result-count').innerText()));
 
