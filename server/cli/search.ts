@@ -4,21 +4,11 @@ import {z} from 'zod';
 import type {Database} from '../../src/database/connection';
 import {findCards, termHints} from '../../src/database/search';
 import {messageOf, Refusal} from '../../src/domain/errors';
-import {type SearchQuery, searchQuerySchema} from '../../src/domain/search/query';
+import {searchQuerySchema} from '../../src/domain/search/query';
 import {ensureCatalogue} from '../catalogue/ensure';
 import {openNodeDatabase} from '../nodeDriver';
 
 const TIMED_ROWS = 50;
-
-/**
- * Run at start-up, as the app runs its opening list. They load the index's columns and compile the
- * statements, which would else fall on the first lines read. No result is kept.
- */
-const OPENING_QUERIES: SearchQuery[] = [
-  {text: 'a'},
-  {text: '"of the" t:creature c:g r:rare usd>=0', sort: 'price'},
-  {sort: 'newest'},
-];
 
 const lineSchema = searchQuerySchema.extend({limit: z.int().nonnegative().optional()});
 
@@ -59,9 +49,6 @@ const answer = async (db: Database, line: string, lineNumber: number): Promise<o
 /** Answers each line of standard input with one line. A bad line is answered with its error. */
 export const runSearch = async (): Promise<void> => {
   const db = await openNodeDatabase(await ensureCatalogue());
-  for (const query of OPENING_QUERIES) {
-    await findCards(db, query, {offset: 0, limit: TIMED_ROWS});
-  }
   // A reader such as `head` has all that it wants.
   process.stdout.on('error', (error: NodeJS.ErrnoException) => {
     if (error.code !== 'EPIPE') {
