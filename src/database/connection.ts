@@ -33,6 +33,8 @@ export interface Database extends Sql {
   write<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
   /** All or nothing, for bookkeeping that no screen shows. */
   transaction<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
+  /** Tells subscribers of a `transaction` that turned out to change what screens show. */
+  announceWrite(): void;
   attachCatalogue(file: string): Promise<void>;
   subscribe(listener: (change: Change) => void): () => void;
   close(): Promise<void>;
@@ -84,6 +86,7 @@ export const connect = (driver: SqlDriver, clock: () => number = Date.now): Data
       announce('user');
       return result;
     },
+    announceWrite: () => announce('user'),
     attachCatalogue: async file => {
       await inTurn(() => driver.attachCatalogue(file));
       announce('catalogue');

@@ -37,7 +37,7 @@ export const refreshQuotes = async (
   } finally {
     // Every open list reads again after a write, so they hear once, and only of a real change.
     if (changed) {
-      await db.write(async () => undefined);
+      db.announceWrite();
       onChanged?.();
     }
   }

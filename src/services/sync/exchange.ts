@@ -76,7 +76,7 @@ export const exchange = async (
       });
       if (changed) {
         // Screens read again after a write. Most pulls only echo the push, and should cost them nothing.
-        await db.write(async () => undefined);
+        db.announceWrite();
       }
       if (!more) {
         return;
