@@ -2,7 +2,7 @@ import type {CardSummary} from '../domain/card';
 import type {CheckedLine} from '../domain/deckChecks';
 import {statusOfLetter} from '../domain/legality';
 import {accepted, deckLineId, deckNameSchema, newId, type Board} from '../domain/records';
-import {JOIN_QUOTE, joinCard, FOIL_CENTS, PLAIN_CENTS, summaryColumns} from './catalogue/fragments';
+import {JOIN_QUOTE, joinCard, SHOWN_CENTS, summaryColumns} from './catalogue/fragments';
 import type {Sql, Transaction} from './connection';
 import {
   changeLines,
@@ -128,7 +128,7 @@ export const readDeck = async (sql: Sql, deckId: string): Promise<Deck | null> =
   const rows = await sql.all<Omit<DeckLine, 'status'> & {letter: string | null}>(
     `SELECT ${summaryColumns('l.card_id')}, l.quantity, l.board,
             coalesce(c.mana_value, 0) AS manaValue,
-            coalesce(${PLAIN_CENTS}, ${FOIL_CENTS}) AS unitCents,
+            ${SHOWN_CENTS} AS unitCents,
             substr(c.legality, (SELECT position FROM cat.formats WHERE format = ?), 1) AS letter,
             iif(instr(c.oracle_text, 'deck can have'), c.oracle_text, NULL) AS deckRule
      FROM deck_lines l ${joinCard('l.card_id')} ${JOIN_QUOTE}

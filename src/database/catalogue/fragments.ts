@@ -31,5 +31,8 @@ export const PLAIN_CENTS = 'iif(q.card_id IS NULL, p.price_cents, q.price_cents)
 export const FOIL_CENTS = 'iif(q.card_id IS NULL, p.foil_price_cents, q.foil_price_cents)';
 export const PRICE_DATE = 'coalesce(q.as_of, (SELECT prices_as_of FROM cat.meta))';
 
+/** The price that a card shows when no finish is chosen. Search filters and sorts go by it. */
+export const SHOWN_CENTS = `coalesce(${PLAIN_CENTS}, ${FOIL_CENTS})`;
+
 export const unitCents = (foilExpression: string): string =>
   `iif(${foilExpression}, ${FOIL_CENTS}, ${PLAIN_CENTS})`;

@@ -1,7 +1,7 @@
 import type {CardSummary} from '../../domain/card';
 import type {CardSet} from '../../domain/sets';
 import type {Sql} from '../connection';
-import {FOIL_CENTS, JOIN_QUOTE, PLAIN_CENTS, summaryColumns} from './fragments';
+import {JOIN_QUOTE, SHOWN_CENTS, summaryColumns} from './fragments';
 
 export interface SetPrinting extends CardSummary {
   priceCents: number | null;
@@ -20,7 +20,7 @@ export const readSets = (sql: Sql): Promise<CardSet[]> =>
 /** One page of a set's printings, in natural order of their collector numbers. */
 export const readSetPage = (sql: Sql, code: string, page: number): Promise<SetPrinting[]> =>
   sql.all(
-    `SELECT ${summaryColumns()}, coalesce(${PLAIN_CENTS}, ${FOIL_CENTS}) AS priceCents
+    `SELECT ${summaryColumns()}, ${SHOWN_CENTS} AS priceCents
      FROM (SELECT printing_key, set_position FROM cat.printings WHERE set_code = ?
            ORDER BY set_position LIMIT ${SET_PAGE_SIZE} OFFSET ?) page
      JOIN cat.printings p USING (printing_key)

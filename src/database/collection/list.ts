@@ -17,7 +17,7 @@ import {
 } from '../catalogue/fragments';
 import {FINISH_BITS} from '../catalogue/schema';
 import type {Sql} from '../connection';
-import {bound, fragment} from './fragment';
+import {bound, fragment} from '../fragment';
 import {partGroups, scopeOf} from './scope';
 
 /** Printing keys run A to Z by card. Unknown cards come last. */

@@ -4,7 +4,7 @@ import type {SetFilter, TermFilter} from '../../domain/search/query';
 import {parseTerms} from '../../domain/search/terms';
 import type {Sql} from '../connection';
 import {ownedPrintingCondition} from '../search';
-import {bound, fragment, joined, type Fragment} from './fragment';
+import {bound, fragment, joined, type Fragment} from '../fragment';
 import {refreshHoldings} from './holdings';
 import {tagTestOf, UNTAGGED, type TagTest} from './tagTests';
 
@@ -67,7 +67,7 @@ export const scopeOf = async (
     HELD_KEYS,
   );
   const entries = fragment`holdings h
-    WHERE ${selectionTest(selection)} AND ${{text: card.where, params: card.params}}`;
+    WHERE ${selectionTest(selection)} AND ${card}`;
   return {
     shown:
       tests.length === 0

@@ -1,7 +1,7 @@
 import {tagKey} from '../../domain/records';
 import type {SetFilter} from '../../domain/search/query';
 import type {Sql} from '../connection';
-import {bound, fragment, joined, type Fragment} from './fragment';
+import {bound, fragment, joined, type Fragment} from '../fragment';
 
 /** One tag filter, as SQL. */
 export interface TagTest {

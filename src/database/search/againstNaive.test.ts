@@ -204,7 +204,7 @@ const agreeOn = (which: Cards, numRuns: number) => () => {
               chosen.reduce((left, filter) => left.filter(ownTest(filter)), card.printings),
             );
           const rows = await db.read(async sql => {
-            const {where, params} = await ownedPrintingCondition(sql, {filters: chosen});
+            const {text: where, params} = await ownedPrintingCondition(sql, {filters: chosen});
             return sql.all<{id: string}>(
               `SELECT p.id FROM cat.printings p JOIN cat.cards c USING (card_key) WHERE ${where}`,
               params,

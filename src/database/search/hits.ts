@@ -1,7 +1,6 @@
 import type {CardSummary} from '../../domain/card';
-import {JOIN_QUOTE, summaryColumns} from '../catalogue/fragments';
+import {JOIN_QUOTE, SHOWN_CENTS, summaryColumns} from '../catalogue/fragments';
 import type {Sql} from '../connection';
-import {SHOWN_CENTS} from './prices';
 
 /** A card that a search found, as the printing that its row shows. */
 export interface SearchHit extends CardSummary {

@@ -2,22 +2,16 @@ import {termsOf} from '../../domain/search/filterMatches';
 import {KeySet} from '../../domain/search/keySet';
 import {type Match, unless, withTerm} from '../../domain/search/match';
 import type {TermFilter, SearchQuery, SetFilter} from '../../domain/search/query';
-import type {Sql, SqlValue} from '../connection';
+import type {Sql} from '../connection';
+import {bound, fragment, joined, type Fragment} from '../fragment';
 import {evaluate} from './lookups';
 import {matchCards, readQuery} from './matching';
 import {openIndex, type SearchIndex} from './openIndex';
 import {isPrice, pricedAs, PRINTING_FIELDS} from './printings';
 
-export interface SqlCondition {
-  where: string;
-  params: SqlValue[];
-}
-
 // As a BLOB, since `substr` would walk a text from its start for every row.
-const isAmong = (key: string, keys: KeySet): SqlCondition => ({
-  where: `(unicode(substr(CAST(? AS BLOB), ${key} / 4 + 1, 1)) >> (${key} % 4)) & 1`,
-  params: [keys.toLetters()],
-});
+const isAmong = (key: string, keys: KeySet): Fragment =>
+  fragment`(unicode(substr(CAST(${bound(keys.toLetters())} AS BLOB), ${key} / 4 + 1, 1)) >> (${key} % 4)) & 1`;
 
 const isOnPrinting = (filter: TermFilter): boolean =>
   isPrice(filter) || filter.field in PRINTING_FIELDS;
@@ -59,10 +53,10 @@ export const ownedPrintingCondition = async (
   sql: Sql,
   query: SearchQuery,
   keys: {card: string; printing: string} = {card: 'c.card_key', printing: 'p.printing_key'},
-): Promise<SqlCondition> => {
+): Promise<Fragment> => {
   const {text, filters} = await readQuery(sql, query);
   if (text === '' && filters.length === 0) {
-    return {where: '1', params: []};
+    return fragment`1`;
   }
   const index = await openIndex(sql);
   const {cards} = await matchCards(
@@ -74,8 +68,5 @@ export const ownedPrintingCondition = async (
   if (filters.some(isOnPrinting)) {
     parts.push(isAmong(keys.printing, await matchPrintings(index, filters.filter(isOnPrinting))));
   }
-  return {
-    where: `(${parts.map(part => part.where).join(' AND ')})`,
-    params: parts.flatMap(part => part.params),
-  };
+  return joined(parts, 'AND');
 };

@@ -1,9 +1,6 @@
 import {NO_VALUE} from '../../domain/search/indexLayout';
-import {FOIL_CENTS, JOIN_QUOTE, PLAIN_CENTS, printingIs} from '../catalogue/fragments';
+import {JOIN_QUOTE, printingIs, SHOWN_CENTS} from '../catalogue/fragments';
 import type {Sql} from '../connection';
-
-/** After `JOIN_QUOTE`: the price that a result shows, and that filters and sorts go by. */
-export const SHOWN_CENTS = `coalesce(${PLAIN_CENTS}, ${FOIL_CENTS})`;
 
 export interface CurrentPrices {
   /** By printing key. */

@@ -157,7 +157,7 @@ describe('any input', () => {
     for (const hit of rows) {
       expect(hit.rulesText).toContain(matchingLine(hit, text)?.line ?? '');
     }
-    const {where, params} = await ownedPrintingCondition(db, {text});
+    const {text: where, params} = await ownedPrintingCondition(db, {text});
     const owned = await db.first<{cards: number}>(
       `SELECT count(DISTINCT card_key) AS cards FROM cat.printings p JOIN cat.cards c USING (card_key) WHERE ${where}`,
       params,

@@ -2,9 +2,9 @@ import type {CollectionFilter} from '../../domain/collection';
 import {Refusal} from '../../domain/errors';
 import type {ExportList, ExportRow} from '../../domain/lists/writeList';
 import {joinCard} from '../catalogue/fragments';
-import {bound, fragment, type Fragment} from '../collection/fragment';
 import {scopeOf, type Scope} from '../collection/scope';
 import type {Sql} from '../connection';
+import {bound, fragment, type Fragment} from '../fragment';
 
 export type ExportSource =
   {kind: 'collection'; filter?: CollectionFilter} | {kind: 'deck'; deckId: string};

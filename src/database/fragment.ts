@@ -1,4 +1,4 @@
-import type {SqlValue} from '../connection';
+import type {SqlValue} from './connection';
 
 /** A piece of SQL and the values of its `?`s. */
 export interface Fragment {
