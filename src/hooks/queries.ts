@@ -37,16 +37,26 @@ interface LocalOptions {
   keepPrevious?: boolean;
 }
 
+type Read<Result> = (db: Database) => Promise<Result>;
+
+const localQuery = <Result>(
+  scope: Change,
+  key: QueryKey,
+  read: Read<Result>,
+): typeof LOCAL_QUERY & {queryKey: QueryKey; queryFn: () => Promise<Result>} => ({
+  ...LOCAL_QUERY,
+  queryKey: [scope, ...key],
+  queryFn: () => read(appDatabase()),
+});
+
 const localQueryHook = (scope: Change) =>
   function useLocalQuery<Result>(
     key: QueryKey,
-    read: (db: Database) => Promise<Result>,
+    read: Read<Result>,
     {enabled = true, keepPrevious = false}: LocalOptions = {},
   ): UseQueryResult<Result> {
     return useQuery({
-      ...LOCAL_QUERY,
-      queryKey: [scope, ...key],
-      queryFn: () => read(appDatabase()),
+      ...localQuery(scope, key, read),
       enabled,
       placeholderData: keepPrevious ? keepPreviousData : undefined,
     });
@@ -57,3 +67,8 @@ export const useCatalogueQuery = localQueryHook('catalogue');
 
 /** Reads user data; runs again after every write, and when the catalogue is replaced. */
 export const useUserQuery = localQueryHook('user');
+
+/** Starts the read that `useUserQuery` will want under this key. */
+export const readUserDataAhead = <Result>(key: QueryKey, read: Read<Result>): void => {
+  void queryClient.prefetchQuery(localQuery('user', key, read));
+};

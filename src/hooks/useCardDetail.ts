@@ -9,8 +9,7 @@ import type {CardSummary} from '../domain/card';
 import type {Ruling} from '../domain/cardApi';
 import type {CardDetail, Printing} from '../domain/cardDetail';
 import {requestRulings} from '../services/rulings';
-import {appDatabase} from '../services/startup';
-import {LOCAL_QUERY, queryClient, useCatalogueQuery, useUserQuery} from './queries';
+import {readUserDataAhead, useCatalogueQuery, useUserQuery} from './queries';
 import {useApiQuery} from './useApiQuery';
 
 // Refreshed prices are in the user's tables, so whatever shows a price is a user query.
@@ -19,13 +18,8 @@ export const useCardDetail = (cardId: string): UseQueryResult<CardDetail | null>
   useUserQuery(['detail', cardId], db => readCardDetail(db, cardId), {keepPrevious: true});
 
 /** Reads while a finger is still on the card's row, so that its screen opens complete. */
-export const readDetailAhead = ({id}: CardSummary): void => {
-  void queryClient.prefetchQuery({
-    ...LOCAL_QUERY,
-    queryKey: ['user', 'detail', id],
-    queryFn: () => readCardDetail(appDatabase(), id),
-  });
-};
+export const readDetailAhead = ({id}: CardSummary): void =>
+  readUserDataAhead(['detail', id], db => readCardDetail(db, id));
 
 export const usePrintings = (cardId: string, limit?: number): UseQueryResult<Printing[]> =>
   useUserQuery(['printings', cardId, limit], db => readPrintings(db, cardId, limit), {
