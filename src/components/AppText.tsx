@@ -1,5 +1,5 @@
 import {StyleSheet, Text, type TextProps} from 'react-native';
-import {makeStyles, typeScale} from '../theme';
+import {LARGEST_TEXT_SCALE, makeStyles, typeScale} from '../theme';
 
 export type Tone = keyof ReturnType<typeof useTones>;
 
@@ -12,7 +12,13 @@ interface Props extends TextProps {
 const AppText = ({variant = 'body', tone, style, ...rest}: Props) => {
   const isMinor = variant === 'secondary' || variant === 'caption';
   const color = useTones()[tone ?? (isMinor ? 'secondaryText' : 'text')];
-  return <Text maxFontSizeMultiplier={2} style={[variants[variant], color, style]} {...rest} />;
+  return (
+    <Text
+      maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+      style={[variants[variant], color, style]}
+      {...rest}
+    />
+  );
 };
 
 // In a browser a sheet's styles are compiled once, and any others on every render.

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import type {CardSummary} from '../domain/card';
+import {setAndNumber, type CardSummary} from '../domain/card';
 import {space} from '../theme';
 import AppText from './AppText';
 import CostSymbols from './symbols/CostSymbols';
@@ -34,7 +34,7 @@ const CardFacts = ({card, trailing, children}: Props) => (
       <View style={styles.line}>
         <SetIcon icon={card.setIcon} rarity={card.rarity} />
         <AppText variant="caption" numberOfLines={1} style={styles.grow}>
-          {`${card.setCode.toUpperCase()} #${card.collectorNumber} · ${card.setName}`}
+          {`${setAndNumber(card)} · ${card.setName}`}
         </AppText>
         {trailing}
       </View>

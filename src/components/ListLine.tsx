@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import type {CardSummary} from '../domain/card';
+import {setAndNumber, type CardSummary} from '../domain/card';
 import {makeStyles, raised, space} from '../theme';
 import AppText from './AppText';
 import {spokenCard} from './CardFacts';
@@ -33,11 +33,7 @@ const ListLine = ({line, onStep, detail, action}: Props) => {
         </AppText>
         <View style={styles.detail}>
           {detail}
-          {line.setCode !== '' && (
-            <AppText variant="caption">
-              {`${line.setCode.toUpperCase()} #${line.collectorNumber}`}
-            </AppText>
-          )}
+          {line.setCode !== '' && <AppText variant="caption">{setAndNumber(line)}</AppText>}
         </View>
       </Touchable>
       {action}

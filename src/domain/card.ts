@@ -54,3 +54,10 @@ export const frontFaceOf = (joined: string): string => joined.split(FACE_SEPARAT
 /** Where the API serves a printing's picture: the card's `imageUrl`. */
 export const imagePath = (cardId: string, side: 'front' | 'back'): string =>
   `/media/${cardId}_${side}.jpg`;
+
+/** "M11 #149". */
+export const setAndNumber = ({
+  setCode,
+  collectorNumber,
+}: Pick<CardSummary, 'setCode' | 'collectorNumber'>): string =>
+  `${setCode.toUpperCase()} #${collectorNumber}`;

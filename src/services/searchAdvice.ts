@@ -86,7 +86,7 @@ export const findWaysOut = async (db: Database, query: SearchQuery): Promise<Way
       label: `Drop ${filterLabel(filter)}`,
       query: {...query, filters: filters.filter(other => other !== filter)},
     })),
-    ...[...new Set(terms)].map(term => ({
+    ...terms.map(term => ({
       label: `Drop ${term}`,
       query: withTermAs(query, term, ''),
     })),

@@ -25,3 +25,6 @@ export const typeScale = {
   caption: {fontSize: 12},
   chart: {fontSize: 10},
 } satisfies Record<string, TextStyle>;
+
+/** How far text, and the symbols within it, follow the reader's text size. */
+export const LARGEST_TEXT_SCALE = 2;

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {setAndNumber} from '../../domain/card';
 import type {CardDetail} from '../../domain/cardDetail';
 import type {SetFilter} from '../../domain/search/query';
 import {sentenceCase} from '../../domain/wording';
@@ -25,7 +26,7 @@ const CardTitle = ({card}: Props) => {
   const {width, fontScale} = useWindowDimensions();
   const isWide = width / fontScale >= ONE_LINE_FROM;
   const {artist, setName, setCode} = card;
-  const number = `${setCode.toUpperCase()} #${card.collectorNumber} · ${sentenceCase(card.rarity)}`;
+  const number = `${setAndNumber(card)} · ${sentenceCase(card.rarity)}`;
 
   const searchBy = (filter: Omit<SetFilter, 'mode'>): void => {
     replaceSearch({filters: [{...filter, mode: 'atLeast'}], extras: card.isExtra});

@@ -1,5 +1,6 @@
 import {memo} from 'react';
 import {View} from 'react-native';
+import {setAndNumber} from '../../domain/card';
 import type {Printing} from '../../domain/cardDetail';
 import {dollars} from '../../domain/money';
 import {dayInWords, groupDigits, sentenceCase} from '../../domain/wording';
@@ -19,10 +20,10 @@ interface Props {
 
 const PrintingRow = ({printing, isChosen, owned = 0, onPick}: Props) => {
   const styles = useStyles();
-  const {id, setName, setCode, collectorNumber, rarity, releasedAt} = printing;
+  const {id, setName, rarity, releasedAt} = printing;
   const {priceCents, foilPriceCents} = printing;
   const facts = [
-    `${setCode.toUpperCase()} #${collectorNumber}`,
+    setAndNumber(printing),
     sentenceCase(rarity),
     releasedAt && dayInWords(releasedAt).replace(/ /g, '\u00A0'),
     printing.digital && 'Digital',

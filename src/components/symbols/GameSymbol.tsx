@@ -71,7 +71,6 @@ const GameSymbol = ({symbol, size = 18}: Props) => {
   return (
     <Drawing
       label={look.words}
-
       width={size * look.aspect}
       height={size}
       viewBox={`${-R * look.aspect} ${-R} ${2 * R * look.aspect} ${2 * R}`}

@@ -1,10 +1,9 @@
 import {memo} from 'react';
 import {PixelRatio, Platform, View} from 'react-native';
 import {lookOf} from '../../domain/symbolLooks';
+import {LARGEST_TEXT_SCALE} from '../../theme';
 import GameSymbol from './GameSymbol';
 
-/** As far as `AppText` lets text grow. */
-const LARGEST_SCALE = 2;
 const SIDE_BEARING = 1;
 
 /** An inline view stands on the baseline. Sunk by this share, it is centred on the capitals. */
@@ -17,7 +16,7 @@ interface Props {
 
 /** A symbol inside a `Text`, which grows with the reader's text size. */
 const InlineSymbol = ({symbol, fontSize}: Props) => {
-  const size = fontSize * Math.min(PixelRatio.getFontScale(), LARGEST_SCALE);
+  const size = fontSize * Math.min(PixelRatio.getFontScale(), LARGEST_TEXT_SCALE);
   // Android itself multiplies the room that it leaves for an inline view by the text size.
   const room = Platform.OS === 'android' ? fontSize : size;
   const box = {

@@ -1,3 +1,4 @@
+import {totalCopies} from '../analysis';
 import {nameKey} from '../folding';
 import {aliasKey, EXTRA_DECK_HEADING, sectionOfCategories, SECTIONS, type Section} from './aliases';
 import {BATCH_LINES, SKIP_REASONS} from './rows';
@@ -68,15 +69,15 @@ const skipOwnHeadings = (blocks: Block[]): boolean => {
   return areHeadings;
 };
 
-const copiesIn = (rows: readonly ListRow[]): number =>
-  rows.reduce((sum, row) => sum + row.quantity, 0);
-
 /** Some sites end a list with its commanders, in a block below the sideboard. Takes that block out. */
 const takeClosingCommanders = (blocks: Block[]): void => {
   const last = blocks[blocks.length - 1];
   if (last && blocks.length > 2 && !last.isPlaced) {
-    const copies = copiesIn(last.rows);
-    if (copies <= MOST_COMMANDERS && copiesIn(blocks[0]!.rows) + copies === COMMANDER_DECK_SIZE) {
+    const copies = totalCopies(last.rows);
+    if (
+      copies <= MOST_COMMANDERS &&
+      totalCopies(blocks[0]!.rows) + copies === COMMANDER_DECK_SIZE
+    ) {
       blocks.pop()!.rows.forEach(row => (row.board = 'main'));
     }
   }
@@ -84,7 +85,7 @@ const takeClosingCommanders = (blocks: Block[]): void => {
 
 /** With no headings, the second of two blocks is the sideboard, unless they are parts of one deck. */
 const markSecondBlock = (blocks: ListRow[][]): void => {
-  const [first = 0, second = 0] = blocks.map(copiesIn);
+  const [first = 0, second = 0] = blocks.map(totalCopies);
   const isHundred = first + second === COMMANDER_DECK_SIZE;
   // A sealed pool's sideboard has any size, but follows a whole deck.
   const isOneDeck =
